@@ -1,0 +1,1 @@
+"""Development entry point, stand-ins and demo data. Production imports none of it."""

@@ -1,0 +1,1 @@
+"""Fictional members and their activity."""

@@ -1,0 +1,6 @@
+from dev.demo.dataset import DemoDataset
+from teamwright.context import Transaction
+
+
+async def load_activity(db: Transaction, dataset: DemoDataset) -> None:
+    pass

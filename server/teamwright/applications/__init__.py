@@ -1,0 +1,1 @@
+"""Applications, invitations and suggested members."""

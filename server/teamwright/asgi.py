@@ -1,0 +1,10 @@
+"""The production entry point: `uvicorn teamwright.asgi:app --no-access-log`."""
+
+from teamwright.config import Settings, SmtpSettings
+from teamwright.mail.smtp import SmtpMailer
+from teamwright.main import create_app
+from teamwright.request_log import configure_logging
+from teamwright.services import Services
+
+configure_logging()
+app = create_app(Settings(), Services(mailer=SmtpMailer(SmtpSettings())))

@@ -1,0 +1,1 @@
+"""Store subscriptions, verified with the App Store and Google Play."""

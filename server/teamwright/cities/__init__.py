@@ -1,0 +1,1 @@
+"""City suggestions and the nearest city to a coordinate."""

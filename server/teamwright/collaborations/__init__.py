@@ -1,0 +1,1 @@
+"""The collaboration tables, their access rules and their Discover listings."""

@@ -1,0 +1,94 @@
+"""Who may see and change a collaboration."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from teamwright.collaborations.models import (
+    ACTIVE_STATUSES,
+    Collaboration,
+    CollaborationStatus,
+    Membership,
+    MembershipStatus,
+)
+from teamwright.context import Transaction
+from teamwright.errors import ConflictError, ForbiddenError, NotFoundError
+from teamwright.members.blocks import is_blocked
+from teamwright.members.models import Member
+
+
+class CollaborationNotFoundError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__("This collaboration isn't available.")
+
+
+async def list_team_ids(db: Transaction, collaboration: Collaboration) -> list[UUID]:
+    """Return the owner's id, then the active members' ids in the order they joined."""
+    member_ids = await db.scalars(
+        select(Membership.member_id)
+        .where(
+            Membership.collaboration_id == collaboration.id,
+            Membership.status == MembershipStatus.ACTIVE,
+        )
+        .order_by(Membership.joined_at)
+    )
+    return [collaboration.owner_id, *member_ids]
+
+
+async def is_team_member(db: Transaction, collaboration: Collaboration, member: Member) -> bool:
+    return collaboration.owner_id == member.id or member.id in await list_team_ids(
+        db, collaboration
+    )
+
+
+async def load_collaboration(db: Transaction, collaboration_id: UUID, lock: bool) -> Collaboration:
+    """With `lock`, hold the row lock that serializes every change within one collaboration."""
+    collaboration = await db.get(
+        Collaboration,
+        collaboration_id,
+        with_for_update={"key_share": True} if lock else None,
+        populate_existing=lock,
+    )
+    if collaboration is None:
+        raise CollaborationNotFoundError
+    return collaboration
+
+
+async def load_visible_collaboration(
+    db: Transaction, viewer: Member, collaboration_id: UUID, *, lock: bool = False
+) -> Collaboration:
+    collaboration = await load_collaboration(db, collaboration_id, lock)
+    if await is_team_member(db, collaboration, viewer):
+        return collaboration
+    is_private = collaboration.status is CollaborationStatus.DRAFT or collaboration.hidden
+    if is_private or await is_blocked(db, viewer.id, collaboration.owner_id):
+        raise CollaborationNotFoundError
+    return collaboration
+
+
+async def load_owned_collaboration(
+    db: Transaction, owner: Member, collaboration_id: UUID, *, lock: bool = False
+) -> Collaboration:
+    collaboration = await load_visible_collaboration(db, owner, collaboration_id, lock=lock)
+    if collaboration.owner_id != owner.id:
+        raise ForbiddenError("owner_only", "Only the owner can do this.")
+    return collaboration
+
+
+async def load_workspace(
+    db: Transaction, member: Member, collaboration_id: UUID, *, lock: bool = False
+) -> Collaboration:
+    """Load a published collaboration for its owner or an active member."""
+    collaboration = await load_collaboration(db, collaboration_id, lock)
+    is_draft = collaboration.status is CollaborationStatus.DRAFT
+    if is_draft or not await is_team_member(db, collaboration, member):
+        raise NotFoundError("This workspace is only open to its team.")
+    return collaboration
+
+
+def require_active_status(collaboration: Collaboration) -> None:
+    if collaboration.status is CollaborationStatus.DRAFT:
+        raise ConflictError("not_published", "Publish this collaboration first.")
+    if collaboration.status not in ACTIVE_STATUSES:
+        message = f"This collaboration is {collaboration.status}, so it can't be changed."
+        raise ConflictError("collaboration_ended", message)

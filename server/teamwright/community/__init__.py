@@ -1,0 +1,1 @@
+"""Threads, answers and upvotes."""

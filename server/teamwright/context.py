@@ -1,0 +1,56 @@
+"""The objects that one worker shares between requests, and its unit of work."""
+
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from typing import Annotated
+
+import socketio
+import structlog
+from fastapi import Depends, Request
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
+
+from teamwright.config import Settings
+from teamwright.services import Services
+
+logger = structlog.get_logger()
+
+
+@dataclass(frozen=True)
+class AppContext:
+    settings: Settings
+    services: Services
+    engine: AsyncEngine
+    socket_server: socketio.AsyncServer
+
+
+class Transaction(AsyncSession):
+    """The database session of one request, socket event or background job."""
+
+    def __init__(self, context: AppContext) -> None:
+        super().__init__(context.engine, expire_on_commit=False)
+        self.context = context
+        self.commit_callbacks: list[Callable[[], Awaitable[None]]] = []
+
+
+@asynccontextmanager
+async def open_transaction(context: AppContext) -> AsyncIterator[Transaction]:
+    """Commit on exit and then run `commit_callbacks`; roll back on an exception."""
+    async with Transaction(context) as db:
+        yield db
+        await db.commit()
+    for callback in db.commit_callbacks:
+        try:
+            await callback()
+        except Exception:
+            # The write is durable, so the caller must still receive a success response.
+            logger.exception("commit_callback_failed")
+
+
+async def provide_transaction(request: Request) -> AsyncIterator[Transaction]:
+    async with open_transaction(request.app.state.context) as db:
+        yield db
+
+
+# Function scope commits before the response is sent.
+Database = Annotated[Transaction, Depends(provide_transaction, scope="function")]

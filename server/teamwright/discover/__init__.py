@@ -1,0 +1,1 @@
+"""Ranking, search, recommendations and saved collaborations."""

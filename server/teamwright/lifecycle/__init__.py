@@ -1,0 +1,1 @@
+"""Creating, editing, viewing and changing the status of a collaboration."""

@@ -1,0 +1,1 @@
+"""Members, their sessions, their plan limits and what others may see of them."""

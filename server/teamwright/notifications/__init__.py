@@ -1,0 +1,1 @@
+"""The Activity list and its mail."""

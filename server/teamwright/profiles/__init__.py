@@ -1,0 +1,1 @@
+"""Trust Profiles, endorsements, avatars and privacy settings."""

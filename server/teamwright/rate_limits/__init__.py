@@ -1,0 +1,1 @@
+"""Fixed-window rate limits shared by all workers."""

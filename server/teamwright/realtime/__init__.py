@@ -1,0 +1,1 @@
+"""Socket.IO rooms and the events that follow a commit."""

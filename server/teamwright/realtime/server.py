@@ -1,0 +1,14 @@
+import socketio
+
+from teamwright.config import Settings
+
+
+def create_socket_server(settings: Settings) -> socketio.AsyncServer:
+    manager = socketio.AsyncRedisManager(settings.redis_url) if settings.redis_url else None
+    return socketio.AsyncServer(
+        async_mode="asgi",
+        client_manager=manager,
+        transports=["websocket"],
+        # The handshake carries a bearer token and no cookie, so the origin grants nothing.
+        cors_allowed_origins="*",
+    )

@@ -1,0 +1,1 @@
+"""Skills, interests and topics."""

@@ -1,0 +1,1 @@
+"""Trust events and the Trust Score."""

@@ -1,0 +1,1 @@
+"""Anonymous daily usage counts."""

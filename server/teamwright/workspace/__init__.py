@@ -1,0 +1,1 @@
+"""Tasks, milestones, messages and the member list of a collaboration."""
