@@ -1,0 +1,57 @@
+const { enterMailedCode } = require('../support/accounts');
+const { PASSWORD } = require('../support/api');
+const { test } = require('../support/fixtures');
+const { getField, pressButton } = require('../support/locators');
+const { captureScreen } = require('./capture');
+
+const EMAIL = 'maya@example.com';
+
+test('sign-in and sign-up', async ({ openApp }) => {
+  const page = await openApp();
+  await getField(page, 'Email').fill(EMAIL);
+  await captureScreen(page, 'accounts-sign-in');
+
+  await getField(page, 'Password').fill(PASSWORD);
+  await pressButton(page, 'Sign in');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'accounts-sign-in-refused');
+
+  await pressButton(page, 'Create an account');
+  await pressButton(page, 'Create account');
+  await captureScreen(page, 'accounts-sign-up');
+
+  await getField(page, 'Password').fill(PASSWORD);
+  await pressButton(page, 'Create account');
+  await getField(page, 'Code').fill('012 345');
+  await captureScreen(page, 'accounts-code');
+});
+
+test('password reset and onboarding', async ({ openApp }) => {
+  const page = await openApp(null, '/', { permissions: [] });
+  await pressButton(page, 'Forgot password?');
+  await getField(page, 'Email').fill(EMAIL);
+  await captureScreen(page, 'accounts-forgot-password');
+
+  await pressButton(page, 'Send code');
+  await enterMailedCode(page, EMAIL);
+  await getField(page, 'New password').fill(PASSWORD);
+  await captureScreen(page, 'accounts-new-password');
+
+  await pressButton(page, 'Save and sign in');
+  await getField(page, 'Name').fill('Maya Lindqvist');
+  await captureScreen(page, 'onboarding-about');
+
+  await pressButton(page, 'Continue');
+  await getField(page, 'Your skills').fill('Figma, UX research, Writing');
+  await captureScreen(page, 'onboarding-skills');
+
+  await pressButton(page, 'Continue');
+  await page.getByRole('checkbox', { name: 'Start a business' }).click();
+  await pressButton(page, 'Add Health');
+  await captureScreen(page, 'onboarding-interests');
+
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Use my location');
+  await getField(page, 'City (optional)').fill('malm');
+  await captureScreen(page, 'onboarding-city');
+});

@@ -1,0 +1,56 @@
+import { StyleSheet } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
+import { FONTS, MIN_TOUCH_TARGET, RADII } from '../../constants/tokens';
+import { useTheme } from '../../theme/ThemeProvider';
+
+const VARIANTS = {
+  primary: { mode: 'contained', background: 'primary', text: 'onPrimary' },
+  danger: { mode: 'contained', background: 'error', text: 'onPrimary' },
+  secondary: { mode: 'outlined', text: 'text' },
+  link: { mode: 'text', text: 'primary' },
+};
+
+/** While `isBusy`, the button shows progress and ignores presses. */
+export function Button({
+  label,
+  variant = 'primary',
+  isCompact,
+  isBusy,
+  onPress,
+  ...props
+}) {
+  const { colors } = useTheme();
+  const { mode, background, text } = VARIANTS[variant];
+  const isLink = variant === 'link';
+  return (
+    <PaperButton
+      mode={mode}
+      buttonColor={colors[background]}
+      textColor={colors[text]}
+      loading={isBusy}
+      onPress={() => !isBusy && onPress()}
+      compact={isLink}
+      maxFontSizeMultiplier={1.6}
+      style={styles.button}
+      contentStyle={
+        isCompact || isLink ? styles.compactContent : styles.content
+      }
+      labelStyle={[
+        isCompact || isLink ? styles.compactLabel : styles.label,
+        !isLink && styles.labelMargin,
+      ]}
+      {...props}
+    >
+      {label}
+    </PaperButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: RADII.control },
+  content: { minHeight: 50 },
+  compactContent: { minHeight: MIN_TOUCH_TARGET },
+  label: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },
+  compactLabel: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 20 },
+  labelMargin: { marginHorizontal: 20 },
+});

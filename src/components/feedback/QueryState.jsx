@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { EmptyState } from './EmptyState';
+import { Banner } from './Notice';
+import { Skeleton } from './Skeleton';
+
+function isUnavailable({ error }) {
+  return error?.status === 403 || error?.status === 404;
+}
+
+/** What to show in place of a query's data: loading, offline, not found or error. */
+export function QueryFallback({ query, skeleton = <Skeleton /> }) {
+  const { t } = useTranslation();
+  const retry = {
+    label: t('actions.retry'),
+    variant: 'secondary',
+    onPress: () => query.refetch(),
+  };
+
+  if (query.isPaused || query.error?.isOffline) {
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        tone="warning"
+        title={t('errors.offline')}
+        message={t('states.offlineMessage')}
+        action={retry}
+      />
+    );
+  }
+  if (isUnavailable(query)) {
+    return (
+      <EmptyState
+        icon="map-marker-question-outline"
+        tone="neutral"
+        title={t('states.notFoundTitle')}
+        message={query.error.message}
+      />
+    );
+  }
+  if (query.error) {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="error"
+        title={t('states.errorTitle')}
+        message={query.error.message}
+        action={retry}
+      />
+    );
+  }
+  return skeleton;
+}
+
+/** Says that the data on screen is the last synced copy, and why. */
+export function RefreshNotice({ query }) {
+  const { t } = useTranslation();
+  const isOffline = !useIsOnline() || query.error?.isOffline;
+  if (query.data === undefined || !(isOffline || query.error)) {
+    return null;
+  }
+  const retry = query.isFetchNextPageError
+    ? query.fetchNextPage
+    : query.refetch;
+  return (
+    <View className="mb-2">
+      <Banner
+        icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
+        message={t(isOffline ? 'states.offlineCopy' : 'states.refreshFailed')}
+        action={
+          query.error && { label: t('actions.retry'), onPress: () => retry() }
+        }
+      />
+    </View>
+  );
+}
+
+/** Calls `children(data)` once the query has data, and shows its other states. */
+export function QueryState({ query, skeleton, children }) {
+  if (query.data === undefined || isUnavailable(query)) {
+    return (
+      <View className="flex-1 overflow-hidden px-5 pt-1">
+        <QueryFallback query={query} skeleton={skeleton} />
+      </View>
+    );
+  }
+  return (
+    <>
+      <RefreshNotice query={query} />
+      {children(query.data)}
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../components/forms/TextField';
+import { LIMITS } from '../../constants/api';
+
+export function EmailField(props) {
+  const { t } = useTranslation('auth');
+  return (
+    <TextField
+      name="email"
+      label={t('email')}
+      placeholder={t('emailPlaceholder')}
+      limits={LIMITS.CodeRequest.email}
+      icon="email-outline"
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { useResetPassword } from '../../api/auth';
+import { PasswordField } from '../../components/forms/PasswordField';
+import { LIMITS } from '../../constants/api';
+import { AuthFormScreen } from './AuthFormScreen';
+
+export function NewPasswordScreen({ route }) {
+  const { t } = useTranslation('auth');
+  const resetPassword = useResetPassword(route.params.signInResponse);
+  return (
+    <AuthFormScreen
+      title={t('newPassword.title')}
+      description={t('newPassword.description')}
+      submitLabel={t('newPassword.submit')}
+      onSubmit={resetPassword.mutateAsync}
+    >
+      {form => (
+        <PasswordField
+          isNew
+          name="password"
+          label={t('newPassword.password')}
+          limits={LIMITS.PasswordChange.password}
+          autoFocus
+          onSubmitEditing={form.submit}
+        />
+      )}
+    </AuthFormScreen>
+  );
+}

@@ -1,0 +1,72 @@
+import { Trans, useTranslation } from 'react-i18next';
+import { useRequestCode } from '../../api/auth';
+import { Text } from '../../components/display/Text';
+import { PasswordField } from '../../components/forms/PasswordField';
+import { LIMITS } from '../../constants/api';
+import { AuthFormScreen } from './AuthFormScreen';
+import { EmailField } from './EmailField';
+
+function ConsentNote({ onOpenPage }) {
+  const { t } = useTranslation('auth');
+  const renderLink = page => (
+    <Text
+      role="link"
+      variant="label"
+      color="primary"
+      className="underline"
+      onPress={() => onOpenPage(page)}
+    />
+  );
+  return (
+    <Text variant="caption" color="muted">
+      <Trans
+        t={t}
+        i18nKey="consent"
+        components={{
+          terms: renderLink('terms'),
+          privacy: renderLink('privacy'),
+        }}
+      />
+    </Text>
+  );
+}
+
+/** `route.params.purpose` is 'signUp', 'signIn' or 'resetPassword'. */
+export function RequestCodeScreen({ navigation, route }) {
+  const { purpose, email } = route.params;
+  const { t } = useTranslation('auth');
+  const requestCode = useRequestCode();
+
+  async function sendCode(credentials) {
+    const { challengeId } = await requestCode.mutateAsync(credentials);
+    navigation.navigate('VerifyCode', { purpose, credentials, challengeId });
+  }
+
+  return (
+    <AuthFormScreen
+      title={t(`requestCode.${purpose}.title`)}
+      description={t(`requestCode.${purpose}.description`)}
+      submitLabel={t(`requestCode.${purpose}.submit`)}
+      initialValues={{ email }}
+      onSubmit={sendCode}
+    >
+      {form => (
+        <>
+          <EmailField onSubmitEditing={form.submit} />
+          {purpose === 'signUp' && (
+            <PasswordField
+              isNew
+              name="password"
+              label={t('password')}
+              limits={LIMITS.SignUpRequest.password}
+              onSubmitEditing={form.submit}
+            />
+          )}
+          <ConsentNote
+            onOpenPage={page => navigation.navigate('Legal', { page })}
+          />
+        </>
+      )}
+    </AuthFormScreen>
+  );
+}

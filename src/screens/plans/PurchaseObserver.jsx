@@ -1,0 +1,3 @@
+export function PurchaseObserver() {
+  return null;
+}
