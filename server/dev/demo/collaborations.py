@@ -27,7 +27,9 @@ Entry = dict[str, Any]
 STARTED_STATUSES = (CollaborationStatus.IN_PROGRESS, CollaborationStatus.COMPLETED)
 
 
-async def insert_collaboration(db: Transaction, dataset: DemoDataset, entry: Entry) -> Collaboration:
+async def insert_collaboration(
+    db: Transaction, dataset: DemoDataset, entry: Entry
+) -> Collaboration:
     status = CollaborationStatus(entry["status"])
     created_at = get_past_time(entry["created_days_ago"])
     start_time = created_at + timedelta(days=7 if status in STARTED_STATUSES else 30)
@@ -130,7 +132,9 @@ def add_milestones(db: Transaction, collaboration: Collaboration, titles: list[s
         due_date = collaboration.start_date + duration * number / len(titles)
         is_done = due_date < get_current_time().date()
         db.add(
-            Milestone(collaboration_id=collaboration.id, title=title, due_date=due_date, done=is_done)
+            Milestone(
+                collaboration_id=collaboration.id, title=title, due_date=due_date, done=is_done
+            )
         )
 
 
