@@ -1,0 +1,102 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { client } from './client';
+import { CURRENT_MEMBER_KEY } from './currentMember';
+import {
+  createListOptions,
+  createQueryOptions,
+  OFFLINE_COPY,
+} from './queryOptions';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+const getPath = id => `/collaborations/${encodeURIComponent(id)}`;
+
+/** `data` is a `Schemas['CollaborationDetail']`. Without an `id`, nothing is requested. */
+export function useCollaboration(id) {
+  return useQuery({
+    ...createQueryOptions(['collaborations', id], getPath(id)),
+    ...OFFLINE_COPY,
+    enabled: Boolean(id),
+  });
+}
+
+/** `relation` is 'owned' or 'joined'. `data` is an array of `Schemas['MyCollaboration']`. */
+export function useMyCollaborations(relation) {
+  return useInfiniteQuery({
+    ...createListOptions(
+      ['collaborations', 'mine', relation],
+      '/members/me/collaborations',
+      { relation },
+    ),
+    ...OFFLINE_COPY,
+  });
+}
+
+/** `data` is a `Schemas['MyCollaborationCounts']`. */
+export function useMyCollaborationCounts() {
+  return useQuery({
+    ...createQueryOptions(
+      ['collaborations', 'mine', 'counts'],
+      '/members/me/collaborations/counts',
+    ),
+    ...OFFLINE_COPY,
+  });
+}
+
+/** A mutation whose route answers with a `Schemas['CollaborationDetail']`. */
+function useCollaborationMutation(mutationFn) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: collaboration => {
+      const { id, status } = collaboration;
+      queryClient.setQueryData(['collaborations', id], collaboration);
+      queryClient.invalidateQueries({ queryKey: ['workspace', id] });
+      if (status === 'completed') {
+        queryClient.invalidateQueries({ queryKey: CURRENT_MEMBER_KEY });
+        queryClient.invalidateQueries({ queryKey: ['members'] });
+      }
+    },
+    // A refusal usually means that the copy on screen is out of date.
+    onSettled: () => {
+      queryClient.invalidateQueries({ queryKey: ['collaborations'] });
+    },
+  });
+}
+
+/** Takes `{id, ...Schemas['CollaborationUpdate']}`, or a `Schemas['CollaborationCreate']`. */
+export function useSaveCollaboration() {
+  return useCollaborationMutation(({ id, ...fields }) =>
+    id
+      ? client.patch(getPath(id), fields)
+      : client.post('/collaborations', fields),
+  );
+}
+
+/** Takes `{id, action}`. `action` is 'publish', 'start', 'complete', 'cancel' or 'leave'. */
+export function useCollaborationAction() {
+  return useCollaborationMutation(({ id, action }) =>
+    client.post(`${getPath(id)}/${action}`),
+  );
+}
+
+export function useRemoveMember() {
+  return useCollaborationMutation(({ id, memberId }) =>
+    client.delete(`${getPath(id)}/members/${memberId}`),
+  );
+}
+
+export function useDeleteDraft() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: id => client.delete(getPath(id)),
+    onSuccess: () => {
+      queryClient.invalidateQueries({ queryKey: ['collaborations', 'mine'] });
+    },
+  });
+}
