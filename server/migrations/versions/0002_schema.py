@@ -291,6 +291,62 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("member_id", "field", name=op.f("pk_privacy_settings")),
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "thread",
+                "answer",
+                "message",
+                "member",
+                "collaboration",
+                name="reporttargettype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "upheld", "dismissed", name="reportstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("posted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["members.id"], name=op.f("fk_reports_author_id")),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["members.id"], name=op.f("fk_reports_reporter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewer_id"], ["members.id"], name=op.f("fk_reports_reviewer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint(
+            "target_id",
+            "target_type",
+            "reporter_id",
+            name=op.f("uq_reports_target_id_target_type_reporter_id"),
+        ),
+    )
+    op.create_index(op.f("ix_reports_status"), "reports", ["status"], unique=False)
+    op.create_table(
         "sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -306,6 +362,108 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
     )
     op.create_index(op.f("ix_sessions_member_id"), "sessions", ["member_id"], unique=False)
+    op.create_table(
+        "threads",
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "question",
+                "advice",
+                "feedback",
+                "insight",
+                "validation",
+                name="threadkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("tag_ids", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("accepted_answer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "has_accepted_answer",
+            sa.Boolean(),
+            sa.Computed(
+                "accepted_answer_id IS NOT NULL",
+            ),
+            nullable=False,
+        ),
+        sa.Column("answer_count", sa.Integer(), nullable=False),
+        sa.Column("total_upvotes", sa.Integer(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("upvotes", sa.Integer(), nullable=False),
+        sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.Column("removed", sa.Boolean(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["members.id"], name=op.f("fk_threads_author_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+        sa.UniqueConstraint("accepted_answer_id", name=op.f("uq_threads_accepted_answer_id")),
+    )
+    op.create_index(op.f("ix_threads_author_id"), "threads", ["author_id"], unique=False)
+    op.create_index("ix_threads_newest", "threads", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_threads_tag_ids"),
+        "threads",
+        ["tag_ids"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"tag_ids": "gin__int_ops"},
+    )
+    op.create_index(
+        "ix_threads_useful",
+        "threads",
+        ["total_upvotes", "has_accepted_answer", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "upvotes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_upvotes_member_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_upvotes")),
+        sa.UniqueConstraint("post_id", "member_id", name=op.f("uq_upvotes_post_id_member_id")),
+    )
+    op.create_table(
+        "answers",
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("upvotes", sa.Integer(), nullable=False),
+        sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.Column("removed", sa.Boolean(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["members.id"], name=op.f("fk_answers_author_id")),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_answers_thread_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_answers")),
+    )
+    op.create_index(op.f("ix_answers_author_id"), "answers", ["author_id"], unique=False)
+    op.create_index(op.f("ix_answers_thread_id"), "answers", ["thread_id"], unique=False)
     op.create_table(
         "endorsements",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -607,8 +765,24 @@ def downgrade() -> None:
     op.drop_table("listings")
     op.drop_index(op.f("ix_endorsements_to_id"), table_name="endorsements")
     op.drop_table("endorsements")
+    op.drop_index(op.f("ix_answers_thread_id"), table_name="answers")
+    op.drop_index(op.f("ix_answers_author_id"), table_name="answers")
+    op.drop_table("answers")
+    op.drop_table("upvotes")
+    op.drop_index("ix_threads_useful", table_name="threads")
+    op.drop_index(
+        op.f("ix_threads_tag_ids"),
+        table_name="threads",
+        postgresql_using="gin",
+        postgresql_ops={"tag_ids": "gin__int_ops"},
+    )
+    op.drop_index("ix_threads_newest", table_name="threads")
+    op.drop_index(op.f("ix_threads_author_id"), table_name="threads")
+    op.drop_table("threads")
     op.drop_index(op.f("ix_sessions_member_id"), table_name="sessions")
     op.drop_table("sessions")
+    op.drop_index(op.f("ix_reports_status"), table_name="reports")
+    op.drop_table("reports")
     op.drop_table("privacy_settings")
     op.drop_index(op.f("ix_notifications_subject_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_member_id_created_at_id"), table_name="notifications")
