@@ -238,6 +238,7 @@ def upgrade() -> None:
         sa.Column("subject_id", sa.Uuid(), nullable=False),
         sa.Column("subject_title", sa.Text(), nullable=False),
         sa.Column("detail", sa.Text(), nullable=True),
+        sa.Column("role_id", sa.Uuid(), nullable=True),
         sa.Column(
             "created_at",
             sa.DateTime(timezone=True),
@@ -261,6 +262,13 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_notifications_subject_id"), "notifications", ["subject_id"], unique=False
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["member_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_table(
         "privacy_settings",
@@ -659,7 +667,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_applications")),
     )
     op.create_index(
-        op.f("ix_applications_collaboration_id"), "applications", ["collaboration_id"], unique=False
+        op.f("ix_applications_collaboration_id_status_created_at"),
+        "applications",
+        ["collaboration_id", "status", "created_at"],
+        unique=False,
     )
     op.create_index(op.f("ix_applications_member_id"), "applications", ["member_id"], unique=False)
     op.create_index(op.f("ix_applications_role_id"), "applications", ["role_id"], unique=False)
@@ -681,6 +692,7 @@ def upgrade() -> None:
             server_default=sa.text("now()"),
             nullable=False,
         ),
+        sa.Column("dismissed_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["member_id"], ["members.id"], name=op.f("fk_invitations_member_id")
         ),
@@ -751,7 +763,9 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_applications_role_id"), table_name="applications")
     op.drop_index(op.f("ix_applications_member_id"), table_name="applications")
-    op.drop_index(op.f("ix_applications_collaboration_id"), table_name="applications")
+    op.drop_index(
+        op.f("ix_applications_collaboration_id_status_created_at"), table_name="applications"
+    )
     op.drop_table("applications")
     op.drop_index(op.f("ix_trust_events_member_id_created_at"), table_name="trust_events")
     op.drop_table("trust_events")
@@ -784,6 +798,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reports_status"), table_name="reports")
     op.drop_table("reports")
     op.drop_table("privacy_settings")
+    op.drop_index(
+        "ix_notifications_unread",
+        table_name="notifications",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
     op.drop_index(op.f("ix_notifications_subject_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_member_id_created_at_id"), table_name="notifications")
     op.drop_table("notifications")

@@ -25,10 +25,11 @@ class Application(Base):
             unique=True,
             postgresql_where=text("status = 'pending'"),
         ),
+        Index(None, "collaboration_id", "status", "created_at"),
     )
 
     id: Mapped[PrimaryKey]
-    collaboration_id: Mapped[CollaborationId] = mapped_column(index=True)
+    collaboration_id: Mapped[CollaborationId]
     role_id: Mapped[UUID] = mapped_column(ForeignKey("roles.id"), index=True)
     member_id: Mapped[MemberId] = mapped_column(index=True)
     pitch: Mapped[str]
@@ -46,3 +47,4 @@ class Invitation(Base):
     role_id: Mapped[UUID] = mapped_column(ForeignKey("roles.id"))
     member_id: Mapped[MemberId] = mapped_column(index=True)
     created_at: Mapped[CreatedAt]
+    dismissed_at: Mapped[datetime | None]

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from teamwright.database import Base, CreatedAt, MemberId, PrimaryKey
@@ -27,7 +27,10 @@ class NotificationKind(StrEnum):
 
 class Notification(Base):
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "member_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "member_id", "created_at", "id"),
+        Index("ix_notifications_unread", "member_id", postgresql_where=text("read_at IS NULL")),
+    )
 
     id: Mapped[PrimaryKey]
     member_id: Mapped[MemberId]
@@ -38,5 +41,7 @@ class Notification(Base):
     subject_title: Mapped[str]
     # The role name, task title or endorsed skill, for the kinds that have one.
     detail: Mapped[str | None]
+    # The role of an application or invitation.
+    role_id: Mapped[UUID | None]
     created_at: Mapped[CreatedAt]
     read_at: Mapped[datetime | None]
