@@ -473,6 +473,24 @@ def upgrade() -> None:
     op.create_index(op.f("ix_answers_author_id"), "answers", ["author_id"], unique=False)
     op.create_index(op.f("ix_answers_thread_id"), "answers", ["thread_id"], unique=False)
     op.create_table(
+        "dismissals",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("collaboration_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["collaboration_id"],
+            ["collaborations.id"],
+            name=op.f("fk_dismissals_collaboration_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_dismissals_member_id")
+        ),
+        sa.PrimaryKeyConstraint("member_id", "collaboration_id", name=op.f("pk_dismissals")),
+    )
+    op.create_index(
+        op.f("ix_dismissals_collaboration_id"), "dismissals", ["collaboration_id"], unique=False
+    )
+    op.create_table(
         "endorsements",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("from_id", sa.Uuid(), nullable=False),
@@ -557,6 +575,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_roles")),
     )
     op.create_index(op.f("ix_roles_collaboration_id"), "roles", ["collaboration_id"], unique=False)
+    op.create_table(
+        "saved_collaborations",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("collaboration_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["collaboration_id"],
+            ["collaborations.id"],
+            name=op.f("fk_saved_collaborations_collaboration_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_saved_collaborations_member_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "member_id", "collaboration_id", name=op.f("pk_saved_collaborations")
+        ),
+    )
+    op.create_index(
+        op.f("ix_saved_collaborations_collaboration_id"),
+        "saved_collaborations",
+        ["collaboration_id"],
+        unique=False,
+    )
     op.create_table(
         "socket_connections",
         sa.Column("socket_id", sa.Text(), nullable=False),
@@ -772,6 +813,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
     op.drop_index(op.f("ix_socket_connections_member_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_index(
+        op.f("ix_saved_collaborations_collaboration_id"), table_name="saved_collaborations"
+    )
+    op.drop_table("saved_collaborations")
     op.drop_index(op.f("ix_roles_collaboration_id"), table_name="roles")
     op.drop_table("roles")
     op.drop_index(op.f("ix_milestones_collaboration_id"), table_name="milestones")
@@ -779,6 +824,8 @@ def downgrade() -> None:
     op.drop_table("listings")
     op.drop_index(op.f("ix_endorsements_to_id"), table_name="endorsements")
     op.drop_table("endorsements")
+    op.drop_index(op.f("ix_dismissals_collaboration_id"), table_name="dismissals")
+    op.drop_table("dismissals")
     op.drop_index(op.f("ix_answers_thread_id"), table_name="answers")
     op.drop_index(op.f("ix_answers_author_id"), table_name="answers")
     op.drop_table("answers")

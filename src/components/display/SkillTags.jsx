@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import { Tag, TagRow } from './Tag';
+
+// Extends a 24 dp tag to a 44 dp touch target.
+const HIT_SLOP = { top: 10, bottom: 10, left: 3, right: 3 };
+
+function SkillTag({ skill, isMatched, onPress }) {
+  const { t } = useTranslation('discover');
+  const tag = (
+    <Tag
+      label={skill}
+      icon={isMatched ? 'check' : undefined}
+      tone={isMatched ? 'primary' : 'neutral'}
+    />
+  );
+  if (!onPress) {
+    return tag;
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={t(isMatched ? 'skills.filterMatched' : 'skills.filter', {
+        skill,
+      })}
+      hitSlop={HIT_SLOP}
+      onPress={() => onPress(skill)}
+      className="max-w-full active:opacity-60"
+    >
+      {tag}
+    </Pressable>
+  );
+}
+
+/** Shows `matchedSkills` first and ticked. Skills beyond `maxCount` are counted. */
+export function SkillTags({
+  skills,
+  matchedSkills = [],
+  maxCount = Infinity,
+  onPressSkill,
+}) {
+  const isMatched = skill => matchedSkills.includes(skill);
+  const shownSkills = [
+    ...skills.filter(isMatched),
+    ...skills.filter(skill => !isMatched(skill)),
+  ].slice(0, maxCount);
+  const hiddenCount = skills.length - shownSkills.length;
+
+  if (skills.length === 0) {
+    return null;
+  }
+  return (
+    <TagRow>
+      {shownSkills.map(skill => (
+        <SkillTag
+          key={skill}
+          skill={skill}
+          isMatched={isMatched(skill)}
+          onPress={onPressSkill}
+        />
+      ))}
+      {hiddenCount > 0 && <Tag label={`+${hiddenCount}`} />}
+    </TagRow>
+  );
+}

@@ -1,0 +1,115 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../../components/display/Icon';
+import { MemberByline } from '../../components/display/MemberRow';
+import { SkillTags } from '../../components/display/SkillTags';
+import { Tag } from '../../components/display/Tag';
+import { Text } from '../../components/display/Text';
+import { Card } from '../../components/layout/Card';
+import { TYPE_STYLES } from '../../constants/collaborations';
+import { summarizeTerms } from './matchText';
+
+const MAX_SKILL_COUNT = 3;
+
+function TermsLine({ collaboration }) {
+  const { t } = useTranslation('discover');
+  const { type, isOwn, matchReasons } = collaboration;
+  const { icon, tone } = TYPE_STYLES[type] ?? TYPE_STYLES.project;
+  return (
+    <View className="min-h-6 flex-row items-center gap-1.5">
+      <Icon name={icon} size={16} color={tone} />
+      <Text variant="label" color={tone} numberOfLines={2} className="flex-1">
+        {summarizeTerms(collaboration)}
+      </Text>
+      {isOwn && <Tag label={t('card.own')} />}
+      {!isOwn && matchReasons?.strength && (
+        <Tag tone="primary" label={t(`match.${matchReasons.strength}`)} />
+      )}
+    </View>
+  );
+}
+
+/** The reasons that the ticked skills and the terms line don't show. */
+function OtherReasons({ reasons }) {
+  const { t } = useTranslation('discover');
+  const text = [
+    reasons.interests.length > 0 &&
+      t('card.interests', {
+        count: reasons.interests.length,
+        names: reasons.interests.join(', '),
+      }),
+    reasons.sameCity && t('card.sameCity'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return text ? <ReasonLine text={text} /> : null;
+}
+
+export function ReasonLine({ text, numberOfLines = 2 }) {
+  return (
+    <View className="flex-row gap-1.5">
+      <Icon name="creation" size={16} color="primary" />
+      <Text
+        variant="tag"
+        color="primary"
+        numberOfLines={numberOfLines}
+        className="flex-1"
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function CardFooter({ collaboration: { owner, isPro, openSeats } }) {
+  const { t } = useTranslation('discover');
+  return (
+    <View className="-mb-3 flex-row items-center gap-2 border-t border-border pt-0.5">
+      <MemberByline member={owner} />
+      {isPro && <Tag tone="accent" label={t('card.pro')} />}
+      <Text variant="caption" color="muted" className="grow text-right">
+        {t('card.openSeats', { count: openSeats })}
+      </Text>
+    </View>
+  );
+}
+
+/**
+ * `collaboration` is a `CollaborationCard` of the API. A preview needs only `title`, `type`,
+ * `model`, `need`, `remote`, `city`, `skills`, `openSeats` and `owner`, and no handlers.
+ */
+export const CollaborationCard = memo(
+  ({ collaboration, onPress, onPressSkill }) => {
+    const { id, title, need, skills, isOwn, matchReasons } = collaboration;
+    const reasons = isOwn ? undefined : matchReasons;
+    return (
+      <Card>
+        <Pressable
+          role={onPress && 'button'}
+          disabled={!onPress}
+          onPress={() => onPress(id)}
+          className="-mx-4 -mb-2.5 -mt-4 gap-1 px-4 pb-2.5 pt-4 active:opacity-60"
+        >
+          <TermsLine collaboration={collaboration} />
+          <Text variant="heading" numberOfLines={3} className="mt-1">
+            {title}
+          </Text>
+          {Boolean(need) && (
+            <Text color="muted" numberOfLines={2}>
+              {need}
+            </Text>
+          )}
+          {reasons && <OtherReasons reasons={reasons} />}
+        </Pressable>
+        <SkillTags
+          skills={skills}
+          matchedSkills={reasons?.skills}
+          maxCount={MAX_SKILL_COUNT}
+          onPressSkill={onPressSkill}
+        />
+        <CardFooter collaboration={collaboration} />
+      </Card>
+    );
+  },
+);

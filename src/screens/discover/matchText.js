@@ -1,0 +1,50 @@
+import { getFixedT } from 'i18next';
+
+const t = (key, options) => getFixedT(null, 'discover')(key, options);
+
+function joinPhrases(phrases) {
+  if (phrases.length < 2) {
+    return phrases[0];
+  }
+  return t(phrases.length === 2 ? 'match.pair' : 'match.series', {
+    first: phrases.slice(0, -1).join(', '),
+    last: phrases[phrases.length - 1],
+  });
+}
+
+/** "2 of your skills, your interest in Health, and it is remote." Null if only the location matches. */
+export function describeMatch({ skills, interests, sameCity, remote }) {
+  if (skills.length === 0 && interests.length === 0) {
+    return null;
+  }
+  const phrases = [
+    skills.length > 0 && t('match.skills', { count: skills.length }),
+    interests.length > 0 &&
+      t('match.interests', { names: joinPhrases(interests) }),
+    sameCity ? t('match.sameCity') : remote && t('match.remote'),
+  ];
+  const sentence = joinPhrases(phrases.filter(Boolean));
+  return `${sentence[0].toUpperCase()}${sentence.slice(1)}.`;
+}
+
+/** "Figma, UX research · Start a business" */
+export function summarizeRecommendation({ skills, interests, goals }) {
+  return [
+    skills.join(', '),
+    interests.join(', '),
+    goals.length > 0 && t(`goals.${goals[0]}`),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** "Project · Paid · Remote". A draft can lack any part. */
+export function summarizeTerms({ type, model, remote, city }) {
+  return [
+    type && t(`types.${type}`),
+    model && t(`models.${model}`),
+    remote ? t('remote') : city,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
