@@ -5,7 +5,9 @@ function listUrls(text) {
 }
 
 test('sentence punctuation stays outside a link', () => {
-  expect(listUrls('See (https://example.com/a?b=1).')).toEqual(['https://example.com/a?b=1']);
+  expect(listUrls('See (https://example.com/a?b=1).')).toEqual([
+    'https://example.com/a?b=1',
+  ]);
 });
 
 test('an address that starts with www opens over https', () => {

@@ -7,7 +7,11 @@ function pressButton(user, name) {
 }
 
 async function openFirstStep() {
-  const member = buildOwnMember({ displayName: null, skills: [], isOnboarded: false });
+  const member = buildOwnMember({
+    displayName: null,
+    skills: [],
+    isOnboarded: false,
+  });
   const app = await renderApp({ state: { member } });
   await screen.findByLabelText('Name');
   return app;
@@ -66,30 +70,42 @@ test.each([
   ['a pasted list', 'Figma, UX research', ['Figma', 'UX research']],
   ['two spellings', 'react native, React  Native ', ['react native']],
   ['text without Enter', 'Beekeeping', ['Beekeeping']],
-])('skills typed as %s are saved as tags', async (_name, text, expectedSkills) => {
-  const { user, server } = await openCityStep(text);
+])(
+  'skills typed as %s are saved as tags',
+  async (_name, text, expectedSkills) => {
+    const { user, server } = await openCityStep(text);
 
-  await pressButton(user, 'Finish');
+    await pressButton(user, 'Finish');
 
-  await screen.findByRole('heading', { name: 'Discover' });
-  expect(server.state.member.skills).toEqual(expectedSkills);
-});
+    await screen.findByRole('heading', { name: 'Discover' });
+    expect(server.state.member.skills).toEqual(expectedSkills);
+  },
+);
 
 test('coordinates are rounded before they leave the phone', async () => {
   const { user, server, services } = await openCityStep();
-  services.location.getCoordinates.mockResolvedValue({ latitude: 55.60587, longitude: 13.00073 });
+  services.location.getCoordinates.mockResolvedValue({
+    latitude: 55.60587,
+    longitude: 13.00073,
+  });
 
   await pressButton(user, 'Use my location');
 
   await screen.findByDisplayValue('Malmö');
-  const request = server.requests.find(({ route }) => route === 'POST /cities/nearest');
+  const request = server.requests.find(
+    ({ route }) => route === 'POST /cities/nearest',
+  );
   expect(request.body).toEqual({ lat: 55.61, lng: 13 });
 });
 
 test("a server error on a field returns to that field's step", async () => {
   const { user, server } = await openCityStep();
   const fields = { displayName: 'Choose another name.' };
-  server.failRoute('PATCH /members/me', 422, { code: 'invalid_input', message: '', fields });
+  server.failRoute('PATCH /members/me', 422, {
+    code: 'invalid_input',
+    message: '',
+    fields,
+  });
 
   await pressButton(user, 'Finish');
 
