@@ -535,6 +535,36 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("collaboration_id", name=op.f("pk_listings")),
     )
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("collaboration_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "sent_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["members.id"], name=op.f("fk_messages_author_id")),
+        sa.ForeignKeyConstraint(
+            ["collaboration_id"],
+            ["collaborations.id"],
+            name=op.f("fk_messages_collaboration_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "author_id",
+            "client_id",
+            "collaboration_id",
+            name=op.f("uq_messages_author_id_client_id_collaboration_id"),
+        ),
+        sa.UniqueConstraint(
+            "collaboration_id", "sequence", name=op.f("uq_messages_collaboration_id_sequence")
+        ),
+    )
+    op.create_table(
         "milestones",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("collaboration_id", sa.Uuid(), nullable=False),
@@ -551,6 +581,22 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_milestones_collaboration_id"), "milestones", ["collaboration_id"], unique=False
+    )
+    op.create_table(
+        "read_markers",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("collaboration_id", sa.Uuid(), nullable=False),
+        sa.Column("last_read_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["collaboration_id"],
+            ["collaborations.id"],
+            name=op.f("fk_read_markers_collaboration_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_read_markers_member_id")
+        ),
+        sa.PrimaryKeyConstraint("member_id", "collaboration_id", name=op.f("pk_read_markers")),
     )
     op.create_table(
         "roles",
@@ -620,6 +666,42 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_socket_connections_session_id"), "socket_connections", ["session_id"], unique=False
     )
+    op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("collaboration_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum("todo", "doing", "done", name="taskstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["assignee_id"], ["members.id"], name=op.f("fk_tasks_assignee_id")),
+        sa.ForeignKeyConstraint(
+            ["collaboration_id"],
+            ["collaborations.id"],
+            name=op.f("fk_tasks_collaboration_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["creator_id"], ["members.id"], name=op.f("fk_tasks_creator_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+        sa.UniqueConstraint(
+            "collaboration_id", "client_id", name=op.f("uq_tasks_collaboration_id_client_id")
+        ),
+    )
+    op.create_index(op.f("ix_tasks_assignee_id"), "tasks", ["assignee_id"], unique=False)
     op.create_table(
         "trust_events",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -783,9 +865,19 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("status = 'active'"),
     )
+    op.create_table(
+        "task_changes",
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("change_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_task_changes_task_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("task_id", "change_id", name=op.f("pk_task_changes")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("task_changes")
     op.drop_index(
         "uq_memberships_active",
         table_name="memberships",
@@ -810,6 +902,8 @@ def downgrade() -> None:
     op.drop_table("applications")
     op.drop_index(op.f("ix_trust_events_member_id_created_at"), table_name="trust_events")
     op.drop_table("trust_events")
+    op.drop_index(op.f("ix_tasks_assignee_id"), table_name="tasks")
+    op.drop_table("tasks")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
     op.drop_index(op.f("ix_socket_connections_member_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
@@ -819,8 +913,10 @@ def downgrade() -> None:
     op.drop_table("saved_collaborations")
     op.drop_index(op.f("ix_roles_collaboration_id"), table_name="roles")
     op.drop_table("roles")
+    op.drop_table("read_markers")
     op.drop_index(op.f("ix_milestones_collaboration_id"), table_name="milestones")
     op.drop_table("milestones")
+    op.drop_table("messages")
     op.drop_table("listings")
     op.drop_index(op.f("ix_endorsements_to_id"), table_name="endorsements")
     op.drop_table("endorsements")

@@ -1,39 +1,110 @@
-from typing import Any
+"""Authenticates socket connections and their events."""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from typing import Any, TypeVar
 
 import socketio
-from sqlalchemy import delete
+import structlog
+from pydantic import ValidationError
+from sqlalchemy import delete, select
 
-from teamwright.context import AppContext, open_transaction
+from teamwright.context import AppContext, Transaction, open_transaction
+from teamwright.errors import ApiError, InvalidInputError, NotFoundError
+from teamwright.members.models import Member, Session
 from teamwright.members.sessions import InvalidSessionError, authenticate_token
 from teamwright.realtime.events import get_member_room
 from teamwright.realtime.models import SocketConnection
+from teamwright.request_log import InternalError
+from teamwright.schemas import Schema
+from teamwright.validation import convert_validation_errors
+
+logger = structlog.get_logger()
+
+PayloadT = TypeVar("PayloadT", bound=Schema)
+
+
+@dataclass(frozen=True)
+class Sender:
+    socket_id: str
+    member: Member
+
+
+def describe_failure(error: Exception) -> dict[str, Any]:
+    """Return the error body that the REST API would send, with its HTTP status."""
+    if not isinstance(error, ApiError):
+        logger.exception("socket_handler_failed")
+        error = InternalError()
+    return {"status": error.status_code, **error.body.model_dump(exclude_none=True)}
+
+
+def parse_payload(schema: type[PayloadT], arguments: tuple[Any, ...]) -> PayloadT:
+    if len(arguments) != 1:
+        raise InvalidInputError({"body": "That request couldn't be read."})
+    try:
+        return schema.model_validate(arguments[0])
+    except ValidationError as error:
+        raise convert_validation_errors(error.errors()) from error
+
+
+def add_event_handler(
+    context: AppContext,
+    event: str,
+    schema: type[PayloadT],
+    handler: Callable[[Transaction, Sender, PayloadT], Awaitable[Schema]],
+) -> None:
+    """Run `handler` in its own transaction, and acknowledge every outcome after the commit."""
+    server = context.socket_server
+
+    async def handle_event(socket_id: str, *arguments: Any) -> dict[str, Any]:
+        try:
+            token = (await server.get_session(socket_id))["token"]
+            async with open_transaction(context) as db:
+                identity = await authenticate_token(db, token)
+                payload = parse_payload(schema, arguments)
+                result = await handler(db, Sender(socket_id, identity.member), payload)
+        except Exception as error:
+            return {"ok": False, "error": describe_failure(error)}
+        return {"ok": True, "data": result.model_dump(mode="json")}
+
+    server.on(event, handle_event)
+
+
+async def register_socket(db: Transaction, socket_id: str, token: str) -> None:
+    session_id, member = await authenticate_token(db, token)
+    # Revoking the session now waits for this transaction, and so finds the socket.
+    locked_session = select(Session.id).where(Session.id == session_id).with_for_update(read=True)
+    if await db.scalar(locked_session) is None:
+        raise InvalidSessionError
+    db.add(SocketConnection(socket_id=socket_id, session_id=session_id, member_id=member.id))
+    await db.context.socket_server.save_session(socket_id, {"token": token})
+    await db.context.socket_server.enter_room(socket_id, get_member_room(member.id))
 
 
 def add_connection_handlers(context: AppContext) -> None:
-    server = context.socket_server
-
     async def handle_connect(socket_id: str, _environ: Any, auth: Any = None) -> None:
         token = str(auth.get("token")) if isinstance(auth, dict) else ""
         try:
             async with open_transaction(context) as db:
-                session_id, member = await authenticate_token(db, token)
-                db.add(
-                    SocketConnection(
-                        socket_id=socket_id, session_id=session_id, member_id=member.id
-                    )
-                )
-        except InvalidSessionError as error:
-            raise socketio.exceptions.ConnectionRefusedError(
-                error.body.message, {"code": error.body.code}
-            ) from error
-        await server.save_session(socket_id, {"token": token})
-        await server.enter_room(socket_id, get_member_room(member.id))
+                await register_socket(db, socket_id, token)
+        except Exception as error:
+            failure = describe_failure(error)
+            raise socketio.exceptions.ConnectionRefusedError(failure["message"], failure) from error
 
     async def handle_disconnect(socket_id: str, _reason: str) -> None:
-        async with open_transaction(context) as db:
-            await db.execute(
-                delete(SocketConnection).where(SocketConnection.socket_id == socket_id)
-            )
+        try:
+            async with open_transaction(context) as db:
+                await db.execute(
+                    delete(SocketConnection).where(SocketConnection.socket_id == socket_id)
+                )
+        except Exception:
+            # An exception would leave the socket in its rooms. The row ends with its session.
+            logger.exception("socket_cleanup_failed")
 
-    server.on("connect", handle_connect)
-    server.on("disconnect", handle_disconnect)
+    async def refuse_unknown_event(*_: Any) -> dict[str, Any]:
+        error = NotFoundError("That action isn't available.")
+        return {"ok": False, "error": describe_failure(error)}
+
+    context.socket_server.on("connect", handle_connect)
+    context.socket_server.on("disconnect", handle_disconnect)
+    context.socket_server.on("*", refuse_unknown_event)

@@ -23,9 +23,12 @@ def get_collaboration_room(collaboration_id: UUID) -> str:
     return f"collab:{collaboration_id}"
 
 
-def broadcast_event(db: Transaction, room: str, event: str, payload: Schema) -> None:
+def broadcast_event(
+    db: Transaction, room: str, event: str, payload: Schema, skip_socket_ids: Sequence[str] = ()
+) -> None:
     data = payload.model_dump(mode="json")
-    db.commit_callbacks.append(partial(db.context.socket_server.emit, event, data, room=room))
+    emit = db.context.socket_server.emit
+    db.commit_callbacks.append(partial(emit, event, data, room=room, skip_sid=[*skip_socket_ids]))
 
 
 def broadcast_collaboration_change(db: Transaction, collaboration_id: UUID) -> None:
