@@ -1,0 +1,113 @@
+"""Builds a collaboration as one viewer sees it."""
+
+from collections.abc import Sequence
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import select
+
+from teamwright.applications.counts import count_pending_by_collaboration
+from teamwright.applications.viewer_state import load_viewer_state
+from teamwright.collaborations.matching import compute_match_reasons
+from teamwright.collaborations.models import Collaboration, Membership, MembershipStatus, Role
+from teamwright.collaborations.roles import list_roles
+from teamwright.collaborations.schemas import RoleSummary
+from teamwright.context import Transaction
+from teamwright.discover.saved import is_saved
+from teamwright.lifecycle.milestones import list_milestones
+from teamwright.lifecycle.schemas import (
+    CollaborationDetail,
+    CollaborationFields,
+    DetailMilestone,
+    DetailRole,
+    Teammate,
+    ViewerRelation,
+)
+from teamwright.members.blocks import select_blocked_ids
+from teamwright.members.models import Member, PrivacyField
+from teamwright.members.schemas import MemberProfile
+from teamwright.members.visibility import load_member_profiles
+from teamwright.trust.track_record import load_track_records
+
+
+class Seat(NamedTuple):
+    member_id: UUID
+    role_id: UUID
+    role_name: str
+    is_blocked: bool
+
+
+async def list_seats(db: Transaction, collaboration_id: UUID, viewer_id: UUID) -> list[Seat]:
+    is_blocked = Membership.member_id.in_(select_blocked_ids(viewer_id))
+    rows = await db.execute(
+        select(Membership.member_id, Role.id, Role.name, is_blocked)
+        .join(Role)
+        .where(
+            Membership.collaboration_id == collaboration_id,
+            Membership.status == MembershipStatus.ACTIVE,
+        )
+        .order_by(Membership.joined_at)
+    )
+    return [Seat(*row) for row in rows]
+
+
+def get_viewer_relation(viewer_id: UUID, owner_id: UUID, seats: Sequence[Seat]) -> ViewerRelation:
+    if viewer_id == owner_id:
+        return ViewerRelation.OWNER
+    is_member = any(seat.member_id == viewer_id for seat in seats)
+    return ViewerRelation.MEMBER if is_member else ViewerRelation.VISITOR
+
+
+def build_team(
+    seats: Sequence[Seat], profiles: dict[UUID, MemberProfile], relation: ViewerRelation
+) -> list[Teammate]:
+    """A visitor sees neither blocked members nor members who hide their collaborations."""
+
+    def is_visible(seat: Seat) -> bool:
+        is_shared = PrivacyField.COLLABORATIONS in profiles[seat.member_id].visible_fields
+        return relation is not ViewerRelation.VISITOR or (is_shared and not seat.is_blocked)
+
+    return [
+        Teammate(member=profiles[seat.member_id], role_id=seat.role_id, role_name=seat.role_name)
+        for seat in seats
+        if is_visible(seat)
+    ]
+
+
+async def load_detail_roles(
+    db: Transaction, viewer: Member, collaboration: Collaboration
+) -> list[DetailRole]:
+    states = await load_viewer_state(db, viewer, collaboration)
+    return [
+        DetailRole(**dict(RoleSummary.model_validate(role)), **dict(states[role.id]))
+        for role in await list_roles(db, collaboration.id)
+    ]
+
+
+async def build_detail(
+    db: Transaction, viewer: Member, collaboration: Collaboration
+) -> CollaborationDetail:
+    seats = await list_seats(db, collaboration.id, viewer.id)
+    relation = get_viewer_relation(viewer.id, collaboration.owner_id, seats)
+    member_ids = [collaboration.owner_id, *(seat.member_id for seat in seats)]
+    profiles = await load_member_profiles(db, member_ids, viewer.id)
+    owner = profiles[collaboration.owner_id]
+    roles = await load_detail_roles(db, viewer, collaboration)
+    milestones = await list_milestones(db, collaboration.id)
+    pending_counts = (
+        await count_pending_by_collaboration(db, [collaboration.id])
+        if relation is ViewerRelation.OWNER
+        else {}
+    )
+    return CollaborationDetail(
+        **dict(CollaborationFields.model_validate(collaboration)),
+        owner=owner,
+        owner_completed_count=(await load_track_records(db, [owner]))[owner.id].completed_count,
+        roles=roles,
+        milestones=[DetailMilestone.model_validate(milestone) for milestone in milestones],
+        team=build_team(seats, profiles, relation),
+        viewer_relation=relation,
+        is_saved=await is_saved(db, viewer.id, collaboration.id),
+        match_reasons=compute_match_reasons(viewer, collaboration, roles),
+        pending_application_count=pending_counts.get(collaboration.id),
+    )

@@ -1,0 +1,55 @@
+"""Request bodies. A draft needs only a title; `check_publishable` requires the rest."""
+
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from teamwright.collaborations.models import CollaborationModel, CollaborationType
+from teamwright.fields import CalendarDate, CityName, MultiLine, SingleLine
+from teamwright.schemas import Schema, make_omittable
+from teamwright.tags.schemas import TagList, TagName
+
+Title = Annotated[str, Field(min_length=5, max_length=100), SingleLine]
+
+
+class RoleInput(Schema):
+    id: UUID | None = Field(None, description="The role to change. Any other value adds a role.")
+    name: Annotated[str, Field(min_length=1, max_length=60), SingleLine]
+    skills: Annotated[list[TagName], Field(max_length=20), TagList] = Field(default_factory=list)
+    seats: Annotated[int, Field(ge=1, le=20)] = 1
+    hours_per_week: Annotated[int, Field(ge=1, le=60)] | None = None
+
+
+class PlannedMilestone(Schema):
+    id: UUID | None = Field(
+        None, description="The milestone to change. Any other value adds a milestone."
+    )
+    title: Annotated[str, Field(min_length=1, max_length=120), SingleLine]
+    due_date: CalendarDate
+
+
+class CollaborationUpdate(Schema):
+    """An absent field keeps its value. `roles` and `milestones` replace the whole list."""
+
+    title: Title = make_omittable()
+    type: CollaborationType | None = None
+    need: Annotated[str, Field(max_length=3000), MultiLine] = ""
+    topics: Annotated[list[TagName], Field(max_length=5), TagList] = Field(default_factory=list)
+    remote: bool = True
+    city: CityName | None = None
+    model: CollaborationModel | None = None
+    terms_note: Annotated[str, Field(max_length=1000), MultiLine] | None = None
+    start_date: CalendarDate | None = None
+    target_end_date: CalendarDate | None = None
+    roles: Annotated[list[RoleInput], Field(max_length=20)] = Field(default_factory=list)
+    milestones: Annotated[list[PlannedMilestone], Field(max_length=50)] = Field(
+        default_factory=list
+    )
+
+
+class CollaborationCreate(CollaborationUpdate):
+    title: Title
+    client_id: UUID | None = Field(
+        None, description="A request that repeats this value updates the same draft."
+    )
