@@ -1,5 +1,6 @@
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
+import { ActivityIndicator, Button as PaperButton } from 'react-native-paper';
 import { FONTS, MIN_TOUCH_TARGET, RADII } from '../../constants/tokens';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -10,12 +11,23 @@ const VARIANTS = {
   link: { mode: 'text', text: 'primary' },
 };
 
+function renderSpinner({ color }) {
+  return (
+    <ActivityIndicator
+      size={16}
+      color={color}
+      aria-label={t('states.loading')}
+    />
+  );
+}
+
 /** While `isBusy`, the button shows progress and ignores presses. */
 export function Button({
   label,
   variant = 'primary',
   isCompact,
   isBusy,
+  icon,
   onPress,
   ...props
 }) {
@@ -27,7 +39,7 @@ export function Button({
       mode={mode}
       buttonColor={colors[background]}
       textColor={colors[text]}
-      loading={isBusy}
+      icon={isBusy ? renderSpinner : icon}
       onPress={() => !isBusy && onPress()}
       compact={isLink}
       maxFontSizeMultiplier={1.6}
@@ -38,6 +50,7 @@ export function Button({
       labelStyle={[
         isCompact || isLink ? styles.compactLabel : styles.label,
         !isLink && styles.labelMargin,
+        (icon || isBusy) && !isLink && styles.labelAfterIcon,
       ]}
       {...props}
     >
@@ -52,5 +65,6 @@ const styles = StyleSheet.create({
   compactContent: { minHeight: MIN_TOUCH_TARGET },
   label: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },
   compactLabel: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 20 },
-  labelMargin: { marginHorizontal: 20 },
+  labelMargin: { marginHorizontal: 16 },
+  labelAfterIcon: { marginLeft: 24 },
 });
