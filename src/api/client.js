@@ -12,6 +12,22 @@ export const client = axios.create({
   paramsSerializer: { indexes: null },
 });
 
+const successListeners = new Set();
+
+/** Calls `listener('METHOD /path')` after each successful request. Returns the unsubscribe function. */
+export function addSuccessListener(listener) {
+  successListeners.add(listener);
+  return () => {
+    successListeners.delete(listener);
+  };
+}
+
+function handleResponse({ config, data }) {
+  const route = `${config.method.toUpperCase()} ${config.url}`;
+  successListeners.forEach(listener => listener(route));
+  return data;
+}
+
 /** Resolves a path that the API returned, such as an `avatarUrl`. */
 export function getApiUrl(path) {
   return client.getUri({ url: path });
@@ -55,5 +71,5 @@ export function configureClient(transport, store) {
   client.interceptors.request.clear();
   client.interceptors.request.use(prepareRequest);
   client.interceptors.response.clear();
-  client.interceptors.response.use(response => response.data, handleError);
+  client.interceptors.response.use(handleResponse, handleError);
 }
