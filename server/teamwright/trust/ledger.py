@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from teamwright.context import Transaction
@@ -21,8 +21,8 @@ POINTS = {
     TrustEventKind.ENDORSEMENT: 5,
     TrustEventKind.REPORT_UPHELD: -50,
 }
-MAX_TASK_POINTS_PER_COLLABORATION = 20
-MAX_UPVOTE_POINTS_PER_MONTH = 50
+# In points per member: for each collaboration, and for each UTC calendar month, respectively.
+CAPS = {TrustEventKind.TASK_DONE: 20, TrustEventKind.UPVOTE_RECEIVED: 50}
 
 
 def clamp_score(total_points: int) -> int:
@@ -37,10 +37,8 @@ async def is_cap_reached(
     created_at: datetime,
 ) -> bool:
     if kind is TrustEventKind.TASK_DONE:
-        cap = MAX_TASK_POINTS_PER_COLLABORATION
         scope = TrustEvent.collaboration_id == collaboration_id
     elif kind is TrustEventKind.UPVOTE_RECEIVED:
-        cap = MAX_UPVOTE_POINTS_PER_MONTH
         scope = func.date_trunc("month", TrustEvent.created_at) == func.date_trunc(
             "month", created_at
         )
@@ -51,7 +49,7 @@ async def is_cap_reached(
             TrustEvent.member_id == member_id, TrustEvent.kind == kind, scope
         )
     )
-    return (earned_points or 0) + POINTS[kind] > cap
+    return (earned_points or 0) + POINTS[kind] > CAPS[kind]
 
 
 async def recompute_score(db: Transaction, member: Member) -> None:
@@ -95,13 +93,15 @@ async def award_points(
 
 async def revoke_points(db: Transaction, kind: TrustEventKind, *source_ids: UUID) -> None:
     """Remove the events of `kind` that `source_ids` caused, if there are any."""
-    events = (
-        await db.scalars(
-            select(TrustEvent).where(TrustEvent.kind == kind, TrustEvent.source_id.in_(source_ids))
-        )
-    ).all()
-    members = await lock_members(db, [event.member_id for event in events])
-    for event in events:
-        await db.delete(event)
+    conditions = (TrustEvent.kind == kind, TrustEvent.source_id.in_(source_ids))
+    member_ids = await db.scalars(select(TrustEvent.member_id).where(*conditions))
+    members = await lock_members(db, member_ids)
+    await db.execute(delete(TrustEvent).where(*conditions, TrustEvent.member_id.in_(members)))
     for member in members.values():
         await recompute_score(db, member)
+
+
+async def erase_points(db: Transaction, member: Member) -> None:
+    """Remove every event of `member`, who must be locked."""
+    await db.execute(delete(TrustEvent).where(TrustEvent.member_id == member.id))
+    await recompute_score(db, member)

@@ -21,6 +21,8 @@ class TrustEvent(Base):
     __table_args__ = (
         UniqueConstraint("source_id", "kind", "member_id"),
         Index(None, "member_id", "created_at"),
+        # Covers the sums behind the score, the caps and the history.
+        Index(None, "member_id", "kind", "created_at", postgresql_include=["points"]),
     )
 
     id: Mapped[PrimaryKey]

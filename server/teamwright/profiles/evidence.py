@@ -1,0 +1,118 @@
+"""The collaborations, roles and answers that a Trust Profile lists."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, Subquery, func, null, select, union_all
+
+from teamwright.collaborations.models import (
+    Collaboration,
+    CollaborationStatus,
+    Membership,
+    MembershipStatus,
+    Role,
+)
+from teamwright.community.models import Answer, Thread
+from teamwright.context import Transaction
+from teamwright.members.blocks import select_blocked_ids
+from teamwright.members.models import PrivacyField
+from teamwright.pagination import Page, PageRequest, fetch_page
+from teamwright.profiles.schemas import AcceptedAnswer, CompletedCollaboration, HeldRole
+from teamwright.profiles.viewing import ProfileView
+
+MAX_HELD_ROLES = 10
+STARTED_STATUSES = (CollaborationStatus.IN_PROGRESS, CollaborationStatus.COMPLETED)
+
+
+def build_team_seats() -> Subquery:
+    """One row for each owner and active member. An owner's `role_name` is null."""
+    return union_all(
+        select(Membership.collaboration_id, Membership.member_id, Role.name.label("role_name"))
+        .join(Role, Role.id == Membership.role_id)
+        .where(Membership.status == MembershipStatus.ACTIVE),
+        select(Collaboration.id, Collaboration.owner_id, null()),
+    ).subquery()
+
+
+SEATS = build_team_seats()
+TEAMMATE_SEATS = build_team_seats()
+
+
+def select_from_seats(member_id: UUID, *columns: Any) -> Select[Any]:
+    """Select `columns` over the member's seats in collaborations that are not hidden."""
+    return (
+        select(*columns)
+        .select_from(SEATS)
+        .join(Collaboration, Collaboration.id == SEATS.c.collaboration_id)
+        .where(SEATS.c.member_id == member_id, ~Collaboration.hidden)
+    )
+
+
+async def count_teammates(db: Transaction, member_id: UUID) -> int:
+    """Count the distinct members with whom `member_id` has completed a collaboration."""
+    count = await db.scalar(
+        select_from_seats(member_id, func.count(TEAMMATE_SEATS.c.member_id.distinct()))
+        .join(TEAMMATE_SEATS, TEAMMATE_SEATS.c.collaboration_id == Collaboration.id)
+        .where(
+            Collaboration.status == CollaborationStatus.COMPLETED,
+            TEAMMATE_SEATS.c.member_id != member_id,
+        )
+    )
+    return count or 0
+
+
+async def list_held_roles(db: Transaction, member_id: UUID) -> list[HeldRole]:
+    rows = await db.execute(
+        select_from_seats(member_id, SEATS.c.role_name, func.count())
+        .where(Collaboration.status.in_(STARTED_STATUSES))
+        .group_by(SEATS.c.role_name)
+        .order_by(func.count().desc(), SEATS.c.role_name)
+        .limit(MAX_HELD_ROLES)
+    )
+    return [HeldRole(name=name, count=count) for name, count in rows]
+
+
+async def list_completed_collaborations(
+    db: Transaction, view: ProfileView, page: PageRequest
+) -> Page[CompletedCollaboration]:
+    if PrivacyField.COLLABORATIONS not in view.profile.visible_fields:
+        return Page(items=[])
+    statement = select_from_seats(
+        view.profile.id,
+        Collaboration.id,
+        Collaboration.title,
+        Collaboration.type,
+        Collaboration.started_at,
+        Collaboration.ended_at,
+        SEATS.c.role_name,
+    ).where(Collaboration.status == CollaborationStatus.COMPLETED)
+    rows, cursor = await fetch_page(db, statement, [Collaboration.ended_at, Collaboration.id], page)
+    items = [CompletedCollaboration.model_validate(row) for row in rows]
+    return Page(items=items, next_cursor=cursor)
+
+
+async def list_accepted_answers(
+    db: Transaction, view: ProfileView, page: PageRequest
+) -> Page[AcceptedAnswer]:
+    """Community is for members, so a signed-out reader gets an empty page."""
+    if view.viewer_id is None or view.profile.is_deleted:
+        return Page(items=[])
+    statement = (
+        select(
+            Answer.id,
+            Answer.thread_id,
+            Answer.upvotes,
+            Answer.created_at,
+            Thread.title.label("thread_title"),
+        )
+        .join(Thread, Thread.accepted_answer_id == Answer.id)
+        .where(
+            Answer.author_id == view.profile.id,
+            Thread.author_id != view.profile.id,
+            Thread.author_id.not_in(select_blocked_ids(view.viewer_id)),
+            ~Answer.hidden,
+            ~Thread.hidden,
+        )
+    )
+    rows, cursor = await fetch_page(db, statement, [Answer.created_at, Answer.id], page)
+    return Page(items=[AcceptedAnswer.model_validate(row) for row in rows], next_cursor=cursor)

@@ -1,0 +1,53 @@
+/* The colours repeat the app's src/constants/tokens.js. */
+:root {
+  color-scheme: light dark;
+  --background: #f9fafb; --surface: #ffffff; --fill: #f3f4f6; --border: #e5e7eb;
+  --text: #111827; --muted: #5b6472; --onPrimary: #ffffff;
+  --primary: #1f5ae0; --primaryTint: #e6effe; --success: #047857; --successTint: #dcf8ea;
+  --serif: "Noto Serif", Georgia, serif;
+}
+@media (prefers-color-scheme: dark) {
+  :root {
+    --background: #111827; --surface: #1f2937; --fill: #2b3544; --border: #374151;
+    --text: #f9fafb; --muted: #a8b0bc; --onPrimary: #0b1220;
+    --primary: #7cb4fb; --primaryTint: #1c2f52; --success: #4ade9f; --successTint: #12372f;
+  }
+}
+* { box-sizing: border-box; margin: 0; }
+body {
+  max-width: 560px; margin: auto; padding: 20px; background: var(--background); color: var(--text);
+  font: 15px/1.4 Inter, system-ui, sans-serif; overflow-wrap: anywhere;
+}
+main { display: grid; gap: 12px; }
+h1 { font: 600 24px/1.3 var(--serif); }
+h2 { font-size: 17px; font-weight: 600; }
+h3 { font-size: 15px; font-weight: 600; }
+main > h2 { margin-top: 8px; }
+.brand { display: flex; align-items: center; gap: 8px; margin-bottom: 24px; font: 600 17px var(--serif); }
+.muted { color: var(--muted); }
+.caption { color: var(--muted); font-size: 13px; }
+.card { padding: 16px; border: 1px solid var(--border); border-radius: 16px; background: var(--surface); }
+.identity { display: flex; align-items: center; gap: 12px; }
+.avatar {
+  display: grid; flex: none; place-items: center; width: 64px; height: 64px; border-radius: 50%;
+  background: var(--primaryTint); color: var(--primary); font-size: 24px; font-weight: 600;
+}
+.score { color: var(--text); font: 600 40px/1.2 var(--serif); }
+.graph { width: 100%; height: 96px; margin-top: 12px; overflow: visible; }
+.graph polygon { fill: var(--successTint); }
+.graph polyline {
+  fill: none; stroke: var(--success); stroke-width: 2.5; stroke-linejoin: round;
+  vector-effect: non-scaling-stroke;
+}
+.axis { display: flex; justify-content: space-between; }
+.figures { display: flex; flex-wrap: wrap; justify-content: space-around; gap: 12px; text-align: center; }
+.figures div { display: flex; flex-direction: column-reverse; }
+.figures dd { font-size: 17px; font-weight: 600; }
+.bio { white-space: pre-line; }
+.tags { display: flex; flex-wrap: wrap; gap: 6px; padding: 0; list-style: none; }
+.tags li { padding: 3px 10px; border-radius: 99px; background: var(--fill); color: var(--muted); font-size: 12px; font-weight: 500; }
+.tags .endorsed { background: var(--successTint); color: var(--success); }
+.button {
+  margin-top: 12px; padding: 14px; border-radius: 12px; background: var(--primary); color: var(--onPrimary);
+  font-size: 16px; font-weight: 600; text-align: center; text-decoration: none;
+}
