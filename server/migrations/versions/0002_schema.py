@@ -110,6 +110,22 @@ def upgrade() -> None:
     op.create_index(op.f("ix_tags_interest_rank"), "tags", ["interest_rank"], unique=False)
     op.create_index(op.f("ix_tags_skill_rank"), "tags", ["skill_rank"], unique=False)
     op.create_table(
+        "usage_totals",
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("count", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("day", "name", name=op.f("pk_usage_totals")),
+    )
+    op.create_table(
+        "avatars",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("jpeg", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_avatars_member_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_avatars")),
+        sa.UniqueConstraint("member_id", name=op.f("uq_avatars_member_id")),
+    )
+    op.create_table(
         "blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_id", sa.Uuid(), nullable=False),
@@ -473,6 +489,21 @@ def upgrade() -> None:
     op.create_index(op.f("ix_answers_author_id"), "answers", ["author_id"], unique=False)
     op.create_index(op.f("ix_answers_thread_id"), "answers", ["thread_id"], unique=False)
     op.create_table(
+        "completion_views",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("collaboration_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["collaboration_id"],
+            ["collaborations.id"],
+            name=op.f("fk_completion_views_collaboration_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_completion_views_member_id")
+        ),
+        sa.PrimaryKeyConstraint("member_id", "collaboration_id", name=op.f("pk_completion_views")),
+    )
+    op.create_table(
         "dismissals",
         sa.Column("member_id", sa.Uuid(), nullable=False),
         sa.Column("collaboration_id", sa.Uuid(), nullable=False),
@@ -749,6 +780,13 @@ def upgrade() -> None:
         ["member_id", "created_at"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_trust_events_member_id_kind_created_at"),
+        "trust_events",
+        ["member_id", "kind", "created_at"],
+        unique=False,
+        postgresql_include=["points"],
+    )
     op.create_table(
         "applications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -900,6 +938,11 @@ def downgrade() -> None:
         op.f("ix_applications_collaboration_id_status_created_at"), table_name="applications"
     )
     op.drop_table("applications")
+    op.drop_index(
+        op.f("ix_trust_events_member_id_kind_created_at"),
+        table_name="trust_events",
+        postgresql_include=["points"],
+    )
     op.drop_index(op.f("ix_trust_events_member_id_created_at"), table_name="trust_events")
     op.drop_table("trust_events")
     op.drop_index(op.f("ix_tasks_assignee_id"), table_name="tasks")
@@ -922,6 +965,7 @@ def downgrade() -> None:
     op.drop_table("endorsements")
     op.drop_index(op.f("ix_dismissals_collaboration_id"), table_name="dismissals")
     op.drop_table("dismissals")
+    op.drop_table("completion_views")
     op.drop_index(op.f("ix_answers_thread_id"), table_name="answers")
     op.drop_index(op.f("ix_answers_author_id"), table_name="answers")
     op.drop_table("answers")
@@ -953,6 +997,8 @@ def downgrade() -> None:
     op.drop_table("collaborations")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
+    op.drop_table("avatars")
+    op.drop_table("usage_totals")
     op.drop_index(op.f("ix_tags_skill_rank"), table_name="tags")
     op.drop_index(op.f("ix_tags_interest_rank"), table_name="tags")
     op.drop_table("tags")

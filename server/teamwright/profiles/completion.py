@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from teamwright.collaborations.access import list_team_ids, load_workspace
@@ -21,7 +21,6 @@ from teamwright.members.blocks import is_blocked, select_blocked_ids
 from teamwright.members.locking import lock_members
 from teamwright.members.models import Member
 from teamwright.members.schemas import MemberProfile
-from teamwright.members.visibility import load_member_profiles
 from teamwright.notifications.delivery import notify_members
 from teamwright.notifications.models import NotificationKind
 from teamwright.profiles.models import CompletionView
@@ -29,7 +28,7 @@ from teamwright.profiles.schemas import Completion, CompletionTeammate, Endorsem
 from teamwright.tags.service import resolve_tags
 from teamwright.trust.ledger import POINTS, award_points
 from teamwright.trust.models import Endorsement, TrustEventKind
-from teamwright.workspace.models import Task, TaskState
+from teamwright.workspace.team import list_team
 
 MAX_SUGGESTED_SKILLS = 8
 # For a teammate whose skills are hidden and whose role names none.
@@ -45,23 +44,15 @@ async def load_completed_workspace(
     return collaboration
 
 
-async def load_roles_by_member(db: Transaction, collaboration_id: UUID) -> dict[UUID, Role]:
+async def load_role_skills(db: Transaction, collaboration_id: UUID) -> dict[UUID, list[str]]:
+    """Return the skills of each active member's role, by member id."""
     rows = await db.execute(
-        select(Membership.member_id, Role)
+        select(Membership.member_id, Role.skills)
         .join(Role, Role.id == Membership.role_id)
         .where(
             Membership.collaboration_id == collaboration_id,
             Membership.status == MembershipStatus.ACTIVE,
         )
-    )
-    return dict(rows.tuples().all())
-
-
-async def count_done_tasks(db: Transaction, collaboration_id: UUID) -> dict[UUID | None, int]:
-    rows = await db.execute(
-        select(Task.assignee_id, func.count())
-        .where(Task.collaboration_id == collaboration_id, Task.state == TaskState.DONE)
-        .group_by(Task.assignee_id)
     )
     return dict(rows.tuples().all())
 
@@ -77,45 +68,38 @@ async def load_given_skills(
     return dict(rows.tuples().all())
 
 
-async def list_endorsable_profiles(
-    db: Transaction, collaboration: Collaboration, giver: Member
-) -> list[MemberProfile]:
-    team_ids = await list_team_ids(db, collaboration)
-    excluded_ids = {giver.id, *await db.scalars(select_blocked_ids(giver.id))}
-    profiles = await load_member_profiles(db, team_ids, giver.id)
-    return [
-        profiles[member_id]
-        for member_id in team_ids
-        if member_id not in excluded_ids and not profiles[member_id].is_deleted
-    ]
-
-
-def suggest_skills(profile: MemberProfile, role: Role | None) -> list[str]:
-    skills = dict.fromkeys([*(role.skills if role else []), *(profile.skills or [])])
+def suggest_skills(profile: MemberProfile, role_skills: list[str]) -> list[str]:
+    skills = dict.fromkeys([*role_skills, *(profile.skills or [])])
     return list(skills)[:MAX_SUGGESTED_SKILLS] or GENERAL_SKILLS
+
+
+async def list_endorsable_teammates(
+    db: Transaction, giver: Member, collaboration_id: UUID
+) -> list[CompletionTeammate]:
+    role_skills = await load_role_skills(db, collaboration_id)
+    given_skills = await load_given_skills(db, collaboration_id, giver.id)
+    excluded_ids = {giver.id, *await db.scalars(select_blocked_ids(giver.id))}
+    return [
+        CompletionTeammate(
+            member=seat.member,
+            role_name=seat.role_name,
+            done_task_count=seat.done_task_count,
+            suggested_skills=suggest_skills(seat.member, role_skills.get(seat.member.id, [])),
+            endorsed_skill=given_skills.get(seat.member.id),
+        )
+        for seat in await list_team(db, giver, collaboration_id)
+        if seat.member.id not in excluded_ids and not seat.member.is_deleted
+    ]
 
 
 async def load_completion(db: Transaction, member: Member, collaboration_id: UUID) -> Completion:
     collaboration = await load_completed_workspace(db, member, collaboration_id)
-    roles = await load_roles_by_member(db, collaboration_id)
-    done_task_counts = await count_done_tasks(db, collaboration_id)
-    given_skills = await load_given_skills(db, collaboration_id, member.id)
-    teammates = [
-        CompletionTeammate(
-            member=profile,
-            role_name=roles[profile.id].name if profile.id in roles else None,
-            done_task_count=done_task_counts.get(profile.id, 0),
-            suggested_skills=suggest_skills(profile, roles.get(profile.id)),
-            endorsed_skill=given_skills.get(profile.id),
-        )
-        for profile in await list_endorsable_profiles(db, collaboration, member)
-    ]
     return Completion(
         title=collaboration.title,
         completion_points=POINTS[TrustEventKind.COLLAB_COMPLETED],
         endorsement_points=POINTS[TrustEventKind.ENDORSEMENT],
         is_seen=await db.get(CompletionView, (member.id, collaboration_id)) is not None,
-        teammates=teammates,
+        teammates=await list_endorsable_teammates(db, member, collaboration_id),
     )
 
 

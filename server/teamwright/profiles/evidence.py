@@ -3,15 +3,9 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Subquery, func, null, select, union_all
+from sqlalchemy import Select, func, select
 
-from teamwright.collaborations.models import (
-    Collaboration,
-    CollaborationStatus,
-    Membership,
-    MembershipStatus,
-    Role,
-)
+from teamwright.collaborations.models import Collaboration, CollaborationStatus
 from teamwright.community.models import Answer, Thread
 from teamwright.context import Transaction
 from teamwright.members.blocks import select_blocked_ids
@@ -19,43 +13,31 @@ from teamwright.members.models import PrivacyField
 from teamwright.pagination import Page, PageRequest, fetch_page
 from teamwright.profiles.schemas import AcceptedAnswer, CompletedCollaboration, HeldRole
 from teamwright.profiles.viewing import ProfileView
+from teamwright.workspace.team import TEAM
 
 MAX_HELD_ROLES = 10
 STARTED_STATUSES = (CollaborationStatus.IN_PROGRESS, CollaborationStatus.COMPLETED)
-
-
-def build_team_seats() -> Subquery:
-    """One row for each owner and active member. An owner's `role_name` is null."""
-    return union_all(
-        select(Membership.collaboration_id, Membership.member_id, Role.name.label("role_name"))
-        .join(Role, Role.id == Membership.role_id)
-        .where(Membership.status == MembershipStatus.ACTIVE),
-        select(Collaboration.id, Collaboration.owner_id, null()),
-    ).subquery()
-
-
-SEATS = build_team_seats()
-TEAMMATE_SEATS = build_team_seats()
+TEAMMATES = TEAM.alias("teammates")
 
 
 def select_from_seats(member_id: UUID, *columns: Any) -> Select[Any]:
     """Select `columns` over the member's seats in collaborations that are not hidden."""
     return (
         select(*columns)
-        .select_from(SEATS)
-        .join(Collaboration, Collaboration.id == SEATS.c.collaboration_id)
-        .where(SEATS.c.member_id == member_id, ~Collaboration.hidden)
+        .select_from(TEAM)
+        .join(Collaboration, Collaboration.id == TEAM.c.collaboration_id)
+        .where(TEAM.c.member_id == member_id, ~Collaboration.hidden)
     )
 
 
 async def count_teammates(db: Transaction, member_id: UUID) -> int:
     """Count the distinct members with whom `member_id` has completed a collaboration."""
     count = await db.scalar(
-        select_from_seats(member_id, func.count(TEAMMATE_SEATS.c.member_id.distinct()))
-        .join(TEAMMATE_SEATS, TEAMMATE_SEATS.c.collaboration_id == Collaboration.id)
+        select_from_seats(member_id, func.count(TEAMMATES.c.member_id.distinct()))
+        .join(TEAMMATES, TEAMMATES.c.collaboration_id == Collaboration.id)
         .where(
             Collaboration.status == CollaborationStatus.COMPLETED,
-            TEAMMATE_SEATS.c.member_id != member_id,
+            TEAMMATES.c.member_id != member_id,
         )
     )
     return count or 0
@@ -63,10 +45,10 @@ async def count_teammates(db: Transaction, member_id: UUID) -> int:
 
 async def list_held_roles(db: Transaction, member_id: UUID) -> list[HeldRole]:
     rows = await db.execute(
-        select_from_seats(member_id, SEATS.c.role_name, func.count())
+        select_from_seats(member_id, TEAM.c.role_name, func.count())
         .where(Collaboration.status.in_(STARTED_STATUSES))
-        .group_by(SEATS.c.role_name)
-        .order_by(func.count().desc(), SEATS.c.role_name)
+        .group_by(TEAM.c.role_name)
+        .order_by(func.count().desc(), TEAM.c.role_name)
         .limit(MAX_HELD_ROLES)
     )
     return [HeldRole(name=name, count=count) for name, count in rows]
@@ -84,7 +66,7 @@ async def list_completed_collaborations(
         Collaboration.type,
         Collaboration.started_at,
         Collaboration.ended_at,
-        SEATS.c.role_name,
+        TEAM.c.role_name,
     ).where(Collaboration.status == CollaborationStatus.COMPLETED)
     rows, cursor = await fetch_page(db, statement, [Collaboration.ended_at, Collaboration.id], page)
     items = [CompletedCollaboration.model_validate(row) for row in rows]

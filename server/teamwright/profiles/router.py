@@ -27,7 +27,10 @@ from teamwright.profiles.viewing import ProfileView, build_member_detail, load_p
 router = APIRouter(tags=["profiles"])
 
 # Private, so that no shared cache keeps a photo after its member removes it.
-AVATAR_HEADERS = {"Cache-Control": "private, max-age=31536000, immutable", "X-Robots-Tag": "noindex"}
+AVATAR_HEADERS = {
+    "Cache-Control": "private, max-age=31536000, immutable",
+    "X-Robots-Tag": "noindex",
+}
 
 
 async def provide_profile_view(

@@ -1,0 +1,130 @@
+"""Everything stored about a member, as one JSON file behind a short-lived link."""
+
+import base64
+from datetime import timedelta
+from typing import Any, NamedTuple
+from uuid import UUID
+
+import jwt
+from pydantic.alias_generators import to_camel
+from pydantic_core import to_json
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import InstrumentedAttribute
+
+from teamwright.applications.models import Application, Invitation
+from teamwright.collaborations.models import Collaboration, Membership, Milestone, Role
+from teamwright.community.models import Answer, Thread, Upvote
+from teamwright.context import Transaction
+from teamwright.database import get_current_time
+from teamwright.discover.models import Dismissal, SavedCollaboration
+from teamwright.errors import NotFoundError
+from teamwright.members.models import Block, Member, Session
+from teamwright.members.service import build_own_member
+from teamwright.members.sessions import (
+    MEMBER_BY_SESSION,
+    TOKEN_ALGORITHM,
+    Identity,
+    load_signing_key,
+)
+from teamwright.moderation.models import Report
+from teamwright.notifications.models import Notification
+from teamwright.profiles.models import Avatar, CompletionView
+from teamwright.rate_limits.service import RateLimit, consume_rate_limit
+from teamwright.trust.models import Endorsement, TrustEvent
+from teamwright.workspace.models import Message, ReadMarker, Task
+
+LINK_LIFETIME = timedelta(minutes=5)
+EXPORTS_PER_MEMBER = RateLimit(
+    "export", 10, timedelta(hours=1), "You've exported your data often. Try again in an hour."
+)
+# Matching and search keys, which repeat other columns.
+DERIVED_COLUMNS = {"city_key", "skill_ids", "tag_ids", "topic_ids"}
+
+
+class Section(NamedTuple):
+    """The rows of one table in which `column` holds the member's id."""
+
+    column: InstrumentedAttribute[Any]
+    # Columns that describe another member.
+    omitted_columns: frozenset[str] = frozenset()
+
+
+SECTIONS = {
+    "sessions": Section(Session.member_id),
+    "blocks": Section(Block.blocker_id),
+    "collaborations": Section(Collaboration.owner_id),
+    "memberships": Section(Membership.member_id),
+    "applications": Section(Application.member_id),
+    "invitations": Section(Invitation.member_id),
+    "savedCollaborations": Section(SavedCollaboration.member_id),
+    "dismissedRecommendations": Section(Dismissal.member_id),
+    "createdTasks": Section(Task.creator_id),
+    "assignedTasks": Section(Task.assignee_id),
+    "messages": Section(Message.author_id),
+    "readMarkers": Section(ReadMarker.member_id),
+    "seenCompletions": Section(CompletionView.member_id),
+    "threads": Section(Thread.author_id),
+    "answers": Section(Answer.author_id),
+    "upvotes": Section(Upvote.member_id),
+    "endorsementsGiven": Section(Endorsement.from_id),
+    "endorsementsReceived": Section(Endorsement.to_id),
+    "trustEvents": Section(TrustEvent.member_id),
+    "notifications": Section(Notification.member_id),
+    "reports": Section(Report.reporter_id, frozenset({"reviewer_id", "title", "body"})),
+}
+
+
+class ExpiredLinkError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__("This link has expired. Tap Export my data again.")
+
+
+async def create_export_token(db: Transaction, identity: Identity) -> str:
+    """The token has no `sid` claim, so it cannot authenticate any other request."""
+    await consume_rate_limit(db, EXPORTS_PER_MEMBER, identity.member.id)
+    claims = {"export": str(identity.session_id), "exp": get_current_time() + LINK_LIFETIME}
+    return jwt.encode(claims, load_signing_key(db.context.settings), TOKEN_ALGORITHM)
+
+
+async def authenticate_export_token(db: Transaction, token: str) -> Member:
+    key = load_signing_key(db.context.settings)
+    try:
+        claims = jwt.decode(token, key, [TOKEN_ALGORITHM], {"require": ["export", "exp"]})
+    except jwt.InvalidTokenError as error:
+        raise ExpiredLinkError from error
+    member: Member | None = await db.scalar(
+        MEMBER_BY_SESSION, {"session_id": UUID(claims["export"])}
+    )
+    if member is None:
+        raise ExpiredLinkError
+    return member
+
+
+async def load_rows(
+    db: Transaction, section: Section, condition: ColumnElement[bool]
+) -> list[dict[str, Any]]:
+    columns = [
+        column.label(to_camel(column.name))
+        for column in section.column.table.columns
+        if column.name not in DERIVED_COLUMNS | section.omitted_columns
+    ]
+    rows = await db.execute(select(*columns).where(condition))
+    return [row._asdict() for row in rows]
+
+
+async def build_export(db: Transaction, member: Member) -> bytes:
+    jpeg = await db.scalar(select(Avatar.jpeg).where(Avatar.member_id == member.id))
+    content: dict[str, Any] = {
+        "exportedAt": get_current_time(),
+        "profile": await build_own_member(db, member),
+        "photo": f"data:image/jpeg;base64,{base64.b64encode(jpeg).decode()}" if jpeg else None,
+    }
+    for name, section in SECTIONS.items():
+        content[name] = await load_rows(db, section, section.column == member.id)
+    owned_ids = select(Collaboration.id).where(Collaboration.owner_id == member.id)
+    for name, column in (
+        ("roles", Role.collaboration_id),
+        ("milestones", Milestone.collaboration_id),
+    ):
+        content[name] = await load_rows(db, Section(column), column.in_(owned_ids))
+    return to_json(content, indent=2, fallback=str)
