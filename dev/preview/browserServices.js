@@ -1,4 +1,6 @@
 import { createTransport } from '../../src/services/transport';
+import { createFakeBilling } from '../fakeBilling';
+import { imagePicker } from './imagePicker';
 
 const network = {
   addListener(listener) {
@@ -34,6 +36,16 @@ const sharing = {
   openUrl: url => window.open(url, '_blank', 'noopener'),
 };
 
+// eslint-disable-next-line no-alert
+const billing = createFakeBilling({ showMessage: message => alert(message) });
+
 export function createBrowserServices(apiUrl) {
-  return { transport: createTransport(apiUrl), network, location, sharing };
+  return {
+    transport: createTransport(apiUrl),
+    network,
+    location,
+    sharing,
+    imagePicker,
+    billing,
+  };
 }

@@ -2,6 +2,7 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../../src/App';
 import { writeValue } from '../../src/services/storage';
+import { createFakeBilling } from '../fakeBilling';
 import { createInMemoryServer } from './inMemoryServer';
 
 function createNetwork(isInitiallyOnline) {
@@ -37,6 +38,8 @@ export async function renderApp({
     network: createNetwork(isOnline),
     location: { getCoordinates: jest.fn() },
     sharing: { copyText: jest.fn(), shareText: jest.fn(), openUrl: jest.fn() },
+    imagePicker: { pickPhoto: jest.fn() },
+    billing: createFakeBilling({ showMessage: jest.fn() }),
     ...serviceOverrides,
   };
   if (isSignedIn) {

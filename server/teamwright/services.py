@@ -1,8 +1,11 @@
 """The outside services that `create_app` receives."""
 
-from dataclasses import dataclass
+from collections.abc import Mapping
+from dataclasses import dataclass, field
 from email.message import EmailMessage
 from typing import Protocol
+
+from teamwright.stores import ReceiptVerifier, Store
 
 
 class Mailer(Protocol):
@@ -12,3 +15,5 @@ class Mailer(Protocol):
 @dataclass(frozen=True)
 class Services:
     mailer: Mailer
+    # Purchases from a store without a verifier are refused.
+    receipt_verifiers: Mapping[Store, ReceiptVerifier] = field(default_factory=dict)

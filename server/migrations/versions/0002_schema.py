@@ -387,6 +387,49 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sessions_member_id"), "sessions", ["member_id"], unique=False)
     op.create_table(
+        "subscriptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "store",
+            sa.Enum("app_store", "google_play", name="store", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("product_id", sa.Text(), nullable=False),
+        sa.Column("next_product_id", sa.Text(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "active",
+                "grace_period",
+                "inactive",
+                name="subscriptionstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("is_replaced", sa.Boolean(), nullable=False),
+        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_subscriptions_member_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscriptions")),
+        sa.UniqueConstraint(
+            "store", "external_id", name=op.f("uq_subscriptions_store_external_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_subscriptions_member_id"), "subscriptions", ["member_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_subscriptions_next_check_at"), "subscriptions", ["next_check_at"], unique=False
+    )
+    op.create_table(
         "threads",
         sa.Column(
             "kind",
@@ -980,6 +1023,9 @@ def downgrade() -> None:
     op.drop_index("ix_threads_newest", table_name="threads")
     op.drop_index(op.f("ix_threads_author_id"), table_name="threads")
     op.drop_table("threads")
+    op.drop_index(op.f("ix_subscriptions_next_check_at"), table_name="subscriptions")
+    op.drop_index(op.f("ix_subscriptions_member_id"), table_name="subscriptions")
+    op.drop_table("subscriptions")
     op.drop_index(op.f("ix_sessions_member_id"), table_name="sessions")
     op.drop_table("sessions")
     op.drop_index(op.f("ix_reports_status"), table_name="reports")

@@ -1,0 +1,117 @@
+"""Stores what a store reported, and derives members' plans from it."""
+
+from collections.abc import Iterable
+from datetime import datetime
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from teamwright.billing.models import Subscription
+from teamwright.billing.products import PRODUCTS
+from teamwright.billing.schedule import compute_access_end, compute_next_check
+from teamwright.collaborations.listings import refresh_owner_listings
+from teamwright.context import Transaction
+from teamwright.database import get_current_time
+from teamwright.members.locking import lock_members
+from teamwright.members.models import Member, Plan
+from teamwright.stores import Store, StoreSubscription
+
+
+async def lock_subscriptions(db: Transaction) -> None:
+    """Serialize all subscription writes, which are rare and can span rows and members.
+
+    Take this after the store has answered, and before `lock_members`.
+    """
+    await db.execute(select(func.pg_advisory_xact_lock(func.hashtext("subscriptions"))))
+
+
+async def find_subscription(db: Transaction, store: Store, external_id: str) -> Subscription | None:
+    result = await db.scalars(select(Subscription).filter_by(store=store, external_id=external_id))
+    return result.one_or_none()
+
+
+async def find_current_subscription(
+    db: Transaction, member_id: UUID, now: datetime
+) -> Subscription | None:
+    """Return the subscription that grants the member's highest plan at `now`."""
+    subscriptions = await db.scalars(select(Subscription).filter_by(member_id=member_id))
+    return max(
+        (item for item in subscriptions if compute_access_end(item, now)),
+        key=lambda item: (PRODUCTS[item.product_id].plan is Plan.PRO, item.expires_at),
+        default=None,
+    )
+
+
+async def is_member_deleted(db: Transaction, member_id: UUID) -> bool:
+    return await db.scalar(select(Member.deleted_at).filter_by(id=member_id)) is not None
+
+
+async def find_owner_id(
+    db: Transaction, reported: StoreSubscription, stored: Subscription | None
+) -> UUID | None:
+    """Return the buyer that the store names, or else the member who first sent the receipt.
+
+    A deleted account owns nothing: the store keeps billing, so its holder may restore elsewhere.
+    """
+    for member_id in (parse_account_token(reported.account_token), stored and stored.member_id):
+        if member_id and not await is_member_deleted(db, member_id):
+            return member_id
+    return None
+
+
+def parse_account_token(account_token: str | None) -> UUID | None:
+    try:
+        return UUID(account_token or "")
+    except ValueError:
+        return None
+
+
+async def update_plans(db: Transaction, member_ids: Iterable[UUID]) -> None:
+    now = get_current_time()
+    for member in (await lock_members(db, member_ids)).values():
+        subscription = await find_current_subscription(db, member.id, now)
+        plan = PRODUCTS[subscription.product_id].plan if subscription else Plan.FREE
+        expires_at = compute_access_end(subscription, now) if subscription else None
+        if (plan, expires_at) != (member.plan, member.plan_expires_at):
+            member.plan, member.plan_expires_at = plan, expires_at
+            await refresh_owner_listings(db, member.id)
+
+
+async def save_subscription(
+    db: Transaction,
+    store: Store,
+    reported: StoreSubscription,
+    *,
+    owner_id: UUID,
+    requested_at: datetime,
+) -> None:
+    """Record the store's answer to a request made at `requested_at`. Needs `lock_subscriptions`."""
+    subscription = await find_subscription(db, store, reported.external_id)
+    if subscription is None:
+        subscription = Subscription(store=store, external_id=reported.external_id)
+        subscription.member_id = owner_id
+    elif subscription.checked_at > requested_at:
+        # A slow response must not overwrite the answer to a later request.
+        return
+    member_ids = {owner_id, subscription.member_id}
+
+    subscription.member_id = owner_id
+    subscription.product_id = reported.product_id
+    subscription.next_product_id = reported.next_product_id
+    subscription.state = reported.state
+    subscription.expires_at = reported.expires_at
+    subscription.will_renew = reported.will_renew
+    subscription.checked_at = requested_at
+    subscription.next_check_at = compute_next_check(subscription, get_current_time())
+    db.add(subscription)
+
+    replaced_id = reported.replaced_external_id
+    if replaced_id and (replaced := await find_subscription(db, store, replaced_id)):
+        replaced.is_replaced = True
+        replaced.next_check_at = None
+        member_ids.add(replaced.member_id)
+
+    await update_plans(db, member_ids)
+    verifier = db.context.services.receipt_verifiers[store]
+    db.commit_callbacks.append(partial(verifier.acknowledge_subscription, reported))

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { useBillingStatus } from '../../api/billing';
+import { Button } from '../../components/controls/Button';
+import { QueryState } from '../../components/feedback/QueryState';
+import { ScreenHeader } from '../../components/layout/Headers';
+import { Screen } from '../../components/layout/Screen';
+import { PlanPicker } from './PlanPicker';
+import { usePlanActions } from './usePlanActions';
+
+const LIMIT_NAMES = {
+  collaborations: 'activeCollaborations',
+  applications: 'pendingApplications',
+};
+
+/** With the `limit` parameter, a purchase returns to the draft or pitch that reached it. */
+export function PlansScreen({ navigation, route }) {
+  const { t } = useTranslation('plans');
+  const limitName = LIMIT_NAMES[route.params?.limit];
+  const statusQuery = useBillingStatus();
+  const actions = usePlanActions({
+    currentProductId: statusQuery.data?.subscription?.product.id,
+    onPlanActive: () => limitName && navigation.goBack(),
+  });
+
+  return (
+    <Screen>
+      <ScreenHeader isModal>
+        <Button
+          variant="link"
+          label={t('restore')}
+          isBusy={actions.busyAction === 'restore'}
+          onPress={actions.restore}
+        />
+      </ScreenHeader>
+      <QueryState query={statusQuery}>
+        {status => (
+          <PlanPicker status={status} limitName={limitName} actions={actions} />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
