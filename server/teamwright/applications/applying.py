@@ -17,6 +17,7 @@ from teamwright.applications.announcements import announce_application
 from teamwright.applications.closing import close_application
 from teamwright.applications.counts import count_pending_applications
 from teamwright.applications.models import Application, ApplicationStatus
+from teamwright.applications.schemas import ApplicationAllowance
 from teamwright.collaborations.access import (
     CollaborationNotFoundError,
     is_team_member,
@@ -50,10 +51,17 @@ async def find_latest_application(
     return applications.first()
 
 
+async def load_allowance(db: Transaction, member: Member) -> ApplicationAllowance:
+    return ApplicationAllowance(
+        pending_count=await count_pending_applications(db, member.id),
+        limit=get_plan_limits(member).pending_applications,
+    )
+
+
 async def require_allowance(db: Transaction, member: Member) -> None:
-    limit = get_plan_limits(member).pending_applications
-    if limit is not None and await count_pending_applications(db, member.id) >= limit:
-        raise PlanLimitError(member, f"{limit} pending applications")
+    allowance = await load_allowance(db, member)
+    if allowance.limit is not None and allowance.pending_count >= allowance.limit:
+        raise PlanLimitError(member, f"{allowance.limit} pending applications")
 
 
 async def apply_to_role(db: Transaction, member: Member, role_id: UUID, pitch: str) -> Application:
