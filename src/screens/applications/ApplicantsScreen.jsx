@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStaffing } from '../../api/applications';
+import { Chip, ChipScroller } from '../../components/controls/Chip';
+import { IconButton } from '../../components/controls/IconButton';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryFallback } from '../../components/feedback/QueryState';
+import { ScreenHeader } from '../../components/layout/Headers';
+import { Screen, ScreenBody } from '../../components/layout/Screen';
+import { RoleApplicants } from './RoleApplicants';
+import { isRecruiting, isRoleFull } from './seats';
+
+function findInitialRole(roles, roleId) {
+  return (
+    roles.find(role => role.id === roleId) ??
+    roles.find(role => role.pendingCount > 0) ??
+    roles.find(role => !isRoleFull(role)) ??
+    roles[0]
+  );
+}
+
+function RolePicker({ collaboration, roleId }) {
+  const { t } = useTranslation('applications');
+  const [initialId] = useState(findInitialRole(collaboration.roles, roleId).id);
+  const [selectedId, setSelectedId] = useState(initialId);
+  // The role that opens leads the row, so its chip is on screen without scrolling.
+  const roles = [
+    ...collaboration.roles.filter(role => role.id === initialId),
+    ...collaboration.roles.filter(role => role.id !== initialId),
+  ];
+  const selectedRole = findInitialRole(roles, selectedId);
+  return (
+    <>
+      <View
+        role="radiogroup"
+        aria-label={t('applicants.roles')}
+        className="pb-1"
+      >
+        <ChipScroller>
+          {roles.map(role => (
+            <Chip
+              key={role.id}
+              role="radio"
+              label={
+                role.pendingCount ? t('applicants.roleChip', role) : role.name
+              }
+              isSelected={role === selectedRole}
+              onPress={() => setSelectedId(role.id)}
+            />
+          ))}
+        </ChipScroller>
+      </View>
+      <RoleApplicants
+        key={selectedRole.id}
+        collaboration={collaboration}
+        role={selectedRole}
+      />
+    </>
+  );
+}
+
+function NotRecruiting({ collaborationId, isDraft }) {
+  const { t } = useTranslation('applications');
+  const navigation = useNavigation();
+  const state = isDraft ? 'draft' : 'ended';
+  const nextScreen = isDraft ? 'CollaborationForm' : 'PastDecisions';
+  return (
+    <EmptyState
+      icon={isDraft ? 'pencil-outline' : 'archive-outline'}
+      tone="neutral"
+      title={t(`applicants.${state}Title`)}
+      message={t(`applicants.${state}Message`)}
+      action={{
+        label: t(isDraft ? 'applicants.draftAction' : 'decisions.title'),
+        onPress: () => navigation.navigate(nextScreen, { collaborationId }),
+      }}
+    />
+  );
+}
+
+export function ApplicantsScreen({ navigation, route }) {
+  const { t } = useTranslation('applications');
+  const { collaborationId, roleId } = route.params;
+  const query = useStaffing(collaborationId);
+  const staffing = query.data;
+  const isOpen = Boolean(staffing) && isRecruiting(staffing);
+  return (
+    <Screen>
+      <ScreenHeader title={t('applicants.title')} subtitle={staffing?.title}>
+        {isOpen && (
+          <IconButton
+            icon="history"
+            label={t('decisions.title')}
+            onPress={() =>
+              navigation.navigate('PastDecisions', { collaborationId })
+            }
+          />
+        )}
+      </ScreenHeader>
+      {isOpen ? (
+        <RolePicker
+          collaboration={{ ...staffing, id: collaborationId }}
+          roleId={roleId}
+        />
+      ) : (
+        <ScreenBody>
+          {staffing ? (
+            <NotRecruiting
+              collaborationId={collaborationId}
+              isDraft={staffing.status === 'draft'}
+            />
+          ) : (
+            <QueryFallback query={query} />
+          )}
+        </ScreenBody>
+      )}
+    </Screen>
+  );
+}

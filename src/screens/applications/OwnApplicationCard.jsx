@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/controls/Button';
+import { Tag, TagRow } from '../../components/display/Tag';
+import { Text } from '../../components/display/Text';
+import { Card } from '../../components/layout/Card';
+import { formatTimeAgo } from '../../utils/dates';
+import { getFirstName } from '../../utils/text';
+import {
+  ApplicationStatusTag,
+  DeclineNote,
+  RoleLink,
+} from './ApplicationParts';
+import { isRoleFull } from './seats';
+import { useWithdrawApplication } from './useWithdrawApplication';
+
+export function OwnApplicationCard({ application }) {
+  const { t } = useTranslation('applications');
+  const navigation = useNavigation();
+  const withdrawApplication = useWithdrawApplication();
+  const { collaboration, role, owner, status, declineNote } = application;
+  const isPending = status === 'pending';
+  const isWaitingForSeat = isPending && isRoleFull(role);
+  const ownerName = owner.isDeleted
+    ? owner.displayName
+    : getFirstName(owner.displayName);
+  return (
+    <Card>
+      <RoleLink
+        collaboration={collaboration}
+        role={role}
+        onPress={() =>
+          navigation.navigate('CollaborationDetail', {
+            collaborationId: collaboration.id,
+          })
+        }
+      />
+      {isWaitingForSeat && (
+        <Text variant="caption" color="muted">
+          {t('applied.roleFullNote')}
+        </Text>
+      )}
+      {Boolean(declineNote) && (
+        <DeclineNote
+          label={t('applied.noteFrom', { name: ownerName })}
+          note={declineNote}
+        />
+      )}
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <TagRow>
+            <ApplicationStatusTag status={status} />
+            {isWaitingForSeat ? (
+              <Tag label={t('roleFull')} />
+            ) : (
+              <Text variant="caption" color="muted">
+                {formatTimeAgo(application.decidedAt ?? application.createdAt)}
+              </Text>
+            )}
+          </TagRow>
+        </View>
+        {isPending && (
+          <View className="-my-2.5 -mr-2">
+            <Button
+              variant="link"
+              label={t('withdraw.action')}
+              onPress={() => withdrawApplication(application)}
+            />
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}
