@@ -1,5 +1,6 @@
 """Authenticates socket connections and their events."""
 
+import json
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from typing import Any, TypeVar
@@ -39,12 +40,14 @@ def describe_failure(error: Exception) -> dict[str, Any]:
 
 
 def parse_payload(schema: type[PayloadT], arguments: tuple[Any, ...]) -> PayloadT:
-    if len(arguments) != 1:
-        raise InvalidInputError({"body": "That request couldn't be read."})
+    """Accept one JSON argument. Socket.IO also delivers several arguments, and bytes."""
     try:
-        return schema.model_validate(arguments[0])
+        [payload] = arguments
+        return schema.model_validate_json(json.dumps(payload))
     except ValidationError as error:
         raise convert_validation_errors(error.errors()) from error
+    except (TypeError, ValueError) as error:
+        raise InvalidInputError({"body": "That request couldn't be read."}) from error
 
 
 def add_event_handler(
