@@ -14,8 +14,10 @@ export function createQueryOptions(queryKey, path, params) {
   };
 }
 
+/** An item whose rank changes between two page loads arrives twice, and is kept once. */
 function flattenPages(data) {
-  return data.pages.flatMap(page => page.items);
+  const items = data.pages.flatMap(page => page.items);
+  return [...new Map(items.map(item => [item.id ?? item, item])).values()];
 }
 
 /** Returns `useInfiniteQuery` options for a list route. `data` is the flat array of items. */
