@@ -1,39 +1,87 @@
+"""Keeps the listings in step with their collaborations and owners."""
+
+from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
 
-from teamwright.collaborations.listing_models import Listing
+from teamwright.collaborations.listing_models import (
+    LISTING_TABLES,
+    Listing,
+    ListingColumns,
+    SearchListing,
+)
 from teamwright.collaborations.models import Collaboration, CollaborationStatus, Role
+from teamwright.collaborations.roles import list_roles
 from teamwright.context import Transaction
+from teamwright.members.models import Member, Plan
+from teamwright.search import build_search_vector
+
+# Fills the rows of `Listing.role_skill_ids` to one length. No tag has this id.
+PADDING_ID = 0
+
+
+def build_role_skill_matrix(roles: Sequence[Role]) -> list[list[int]]:
+    column_count = max([1, *(len(role.skill_ids) for role in roles)])
+    return [
+        [PADDING_ID] * (column_count - len(role.skill_ids)) + sorted(role.skill_ids)
+        for role in roles
+    ]
+
+
+def build_collaboration_columns(
+    collaboration: Collaboration, roles: Sequence[Role]
+) -> dict[type[ListingColumns], dict[str, Any]]:
+    """Return, for each listing table, the columns that do not depend on the owner's account."""
+    open_roles = [role for role in roles if role.filled < role.seats]
+    role_texts = (text for role in roles for text in (role.name, *role.skills))
+    texts = [collaboration.title, collaboration.need, *collaboration.topics, *role_texts]
+    columns = {
+        "collaboration_id": collaboration.id,
+        "owner_id": collaboration.owner_id,
+        "published_at": collaboration.published_at,
+        "remote": collaboration.remote,
+        "open_skill_ids": sorted({skill_id for role in open_roles for skill_id in role.skill_ids}),
+        "topic_ids": sorted(collaboration.topic_ids),
+        "city_key": collaboration.city_key,
+        "type": collaboration.type,
+        "model": collaboration.model,
+    }
+    return {
+        Listing: columns | {"role_skill_ids": build_role_skill_matrix(open_roles)},
+        SearchListing: columns | {"search_vector": build_search_vector(texts)},
+    }
+
+
+def build_owner_columns(owner: Member) -> dict[str, Any]:
+    return {
+        "is_owner_suspended": owner.suspended_at is not None,
+        "pro_until": owner.plan_expires_at if owner.plan is Plan.PRO else None,
+    }
 
 
 async def refresh_listing(db: Transaction, collaboration: Collaboration) -> None:
     """Call this in every transaction that changes `collaboration`, its roles or their seats."""
-    await db.execute(delete(Listing).where(Listing.collaboration_id == collaboration.id))
     if collaboration.status is not CollaborationStatus.OPEN or collaboration.hidden:
+        for table in LISTING_TABLES:
+            await db.execute(delete(table).where(table.collaboration_id == collaboration.id))
         return
-    skill_id_lists = await db.scalars(
-        select(Role.skill_ids).where(
-            Role.collaboration_id == collaboration.id,
-            Role.deleted_at.is_(None),
-            Role.filled < Role.seats,
+    roles = await list_roles(db, collaboration.id)
+    owner_columns = build_owner_columns(await db.get_one(Member, collaboration.owner_id))
+    for table, columns in build_collaboration_columns(collaboration, roles).items():
+        # An update skips `owner_columns`, which can be stale unless the caller locked the owner.
+        await db.execute(
+            insert(table)
+            .values(columns | owner_columns)
+            .on_conflict_do_update(index_elements=[table.collaboration_id], set_=columns)
         )
-    )
-    db.add(
-        Listing(
-            collaboration_id=collaboration.id,
-            open_skill_ids=sorted(set().union(*skill_id_lists)),
-            topic_ids=sorted(collaboration.topic_ids),
-        )
-    )
 
 
-async def refresh_owner_listings(db: Transaction, owner_id: UUID) -> None:
-    """Call this after the owner's plan or suspension changes."""
-    collaborations = await db.scalars(
-        select(Collaboration).where(
-            Collaboration.owner_id == owner_id, Collaboration.status == CollaborationStatus.OPEN
-        )
-    )
-    for collaboration in collaborations.all():
-        await refresh_listing(db, collaboration)
+async def refresh_owner_listings(db: AsyncSession, owner_id: UUID) -> None:
+    """Call this after the owner's plan or suspension changes. A plan's expiry needs no call."""
+    owner_columns = build_owner_columns(await db.get_one(Member, owner_id))
+    for table in LISTING_TABLES:
+        await db.execute(update(table).where(table.owner_id == owner_id).values(owner_columns))

@@ -1,0 +1,65 @@
+"""The match score as SQL.
+
+The viewer enters through bind parameters, so each statement is built and compiled only once.
+"""
+
+from typing import Any
+
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    DateTime,
+    Integer,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    and_,
+    bindparam,
+    case,
+    func,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from teamwright.collaborations.listing_models import ListingColumns
+from teamwright.collaborations.matching import INTEREST_POINTS, LOCATION_POINTS
+from teamwright.database import get_current_time
+from teamwright.members.blocks import select_blocked_ids
+from teamwright.members.models import Member
+
+VIEWER_ID = bindparam("viewer_id", type_=Uuid)
+VIEWER_SKILL_IDS = bindparam("viewer_skill_ids", type_=ARRAY(Integer))
+VIEWER_INTEREST_IDS = bindparam("viewer_interest_ids", type_=ARRAY(Integer))
+VIEWER_CITY_KEY = bindparam("viewer_city_key", type_=Text)
+CURRENT_TIME = bindparam("current_time", type_=DateTime(timezone=True))
+
+
+def build_viewer_parameters(viewer: Member) -> dict[str, Any]:
+    return {
+        VIEWER_ID.key: viewer.id,
+        # intarray sorts both operands for each row, which is fastest when they are sorted already.
+        VIEWER_SKILL_IDS.key: sorted(viewer.skill_ids),
+        VIEWER_INTEREST_IDS.key: sorted(viewer.interest_ids),
+        VIEWER_CITY_KEY.key: viewer.city_key,
+        CURRENT_TIME.key: get_current_time(),
+    }
+
+
+def count_shared_ids(
+    ids: SQLColumnExpression[Any], viewer_ids: BindParameter[Any]
+) -> ColumnElement[int]:
+    return func.icount(ids.op("&")(viewer_ids), type_=Integer)
+
+
+def award_points(points: int, condition: ColumnElement[bool]) -> ColumnElement[int]:
+    return case((condition, points), else_=0)
+
+
+def score_interests_and_location(table: type[ListingColumns]) -> ColumnElement[int]:
+    """The part of the score that Discover and recommendations have in common."""
+    interest_count = count_shared_ids(table.topic_ids, VIEWER_INTEREST_IDS)
+    is_reachable = table.remote | (table.city_key == VIEWER_CITY_KEY)
+    return INTEREST_POINTS * interest_count + award_points(LOCATION_POINTS, is_reachable)
+
+
+def is_visible_to_viewer(table: type[ListingColumns]) -> ColumnElement[bool]:
+    return and_(~table.is_owner_suspended, table.owner_id.not_in(select_blocked_ids(VIEWER_ID)))
