@@ -6,6 +6,7 @@ from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from teamwright.database import Base, CreatedAt, MemberId, PrimaryKey
+from teamwright.search import SearchVector
 
 
 class ThreadKind(StrEnum):
@@ -40,12 +41,14 @@ class Thread(Post):
         Index("ix_threads_newest", "created_at", "id"),
         Index("ix_threads_useful", "total_upvotes", "has_accepted_answer", "created_at", "id"),
         Index(None, "tag_ids", postgresql_using="gin", postgresql_ops={"tag_ids": "gin__int_ops"}),
+        Index(None, "search_vector", postgresql_using="gin"),
     )
 
     kind: Mapped[ThreadKind]
     title: Mapped[str]
     tags: Mapped[list[str]] = mapped_column(default=list)
     tag_ids: Mapped[list[int]] = mapped_column(default=list)
+    search_vector: Mapped[SearchVector]
     # Not a foreign key, which would make the two tables depend on each other.
     accepted_answer_id: Mapped[UUID | None] = mapped_column(unique=True)
     has_accepted_answer: Mapped[bool] = mapped_column(Computed("accepted_answer_id IS NOT NULL"))

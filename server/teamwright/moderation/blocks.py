@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
+from teamwright.applications.closing import withdraw_applications_between
 from teamwright.context import Transaction
 from teamwright.errors import ForbiddenError, NotFoundError
 from teamwright.members.models import Block, Member
@@ -25,6 +26,7 @@ async def block_member(db: Transaction, blocker: Member, blocked_id: UUID) -> No
     await db.execute(
         insert(Block).values(blocker_id=blocker.id, blocked_id=blocked_id).on_conflict_do_nothing()
     )
+    await withdraw_applications_between(db, blocker.id, blocked_id)
 
 
 async def unblock_member(db: Transaction, blocker: Member, blocked_id: UUID) -> None:

@@ -39,7 +39,7 @@ class Report(Base):
     reviewed_at: Mapped[datetime | None]
 
     # The member who answers for the item: its author, its owner or the reported member.
-    author_id: Mapped[MemberId]
+    author_id: Mapped[MemberId] = mapped_column(index=True)
     # The thread of an answer, or the collaboration of a message.
     parent_id: Mapped[UUID | None]
     # The item as the reporter saw it.

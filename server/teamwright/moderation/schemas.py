@@ -60,7 +60,7 @@ class ContextEntry(Schema):
 class QueueItem(ReportTarget):
     author: MemberSummary
     posted_at: datetime
-    # Each distinct text that a reporter saw, oldest first.
+    # Each distinct text that a reporter saw, in the order of the reports.
     versions: list[ReportedVersion]
     parent_id: UUID | None
     parent_title: str | None
@@ -69,6 +69,4 @@ class QueueItem(ReportTarget):
     is_deleted: bool
     # How many of the author's other items have had a report upheld.
     upheld_item_count: int
-    report_count: int
-    # The oldest reports, up to `MAX_LISTED_REPORTS`.
     reports: list[QueueReport]

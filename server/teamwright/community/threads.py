@@ -1,0 +1,64 @@
+from datetime import timedelta
+
+from sqlalchemy import ColumnElement, and_, delete, exists, select
+
+from teamwright.community.access import require_author, require_not_removed
+from teamwright.community.models import Answer, Thread
+from teamwright.community.schemas import ThreadCreate, ThreadUpdate
+from teamwright.community.upvotes import delete_upvotes
+from teamwright.context import Transaction
+from teamwright.database import get_current_time
+from teamwright.errors import ConflictError
+from teamwright.members.models import Member
+from teamwright.notifications.models import Notification
+from teamwright.rate_limits.service import RateLimit, consume_rate_limit
+from teamwright.search import build_search_vector
+from teamwright.tags.service import resolve_tags
+
+THREADS_PER_MEMBER = RateLimit(
+    "threads", 60, timedelta(hours=1), "You've started a lot of threads. Try again in an hour."
+)
+
+
+async def write_content(db: Transaction, thread: Thread, content: ThreadCreate) -> None:
+    thread.tag_ids, thread.tags = await resolve_tags(db, content.tags)
+    thread.kind, thread.title, thread.body = content.kind, content.title, content.body
+    thread.search_vector = build_search_vector([thread.title, thread.body, *thread.tags])
+
+
+async def create_thread(db: Transaction, author: Member, content: ThreadCreate) -> Thread:
+    await consume_rate_limit(db, THREADS_PER_MEMBER, author.id)
+    thread = Thread(author_id=author.id)
+    await write_content(db, thread, content)
+    db.add(thread)
+    await db.flush()
+    return thread
+
+
+async def update_thread(
+    db: Transaction, author: Member, thread: Thread, changes: ThreadUpdate
+) -> None:
+    require_author(thread, author)
+    require_not_removed(thread)
+    current_content = ThreadCreate.model_validate(thread)
+    content = current_content.model_copy(update=changes.model_dump(exclude_unset=True))
+    if content != current_content:
+        await write_content(db, thread, content)
+        thread.edited_at = get_current_time()
+
+
+def is_other_answer(thread: Thread) -> ColumnElement[bool]:
+    """Match the answers that keep `thread` from being deleted."""
+    return and_(Answer.author_id != thread.author_id, ~Answer.removed)
+
+
+async def delete_thread(db: Transaction, author: Member, thread: Thread) -> None:
+    require_author(thread, author)
+    is_in_thread = Answer.thread_id == thread.id
+    if await db.scalar(select(exists().where(is_in_thread, is_other_answer(thread)))):
+        message = "Other members have answered this thread, so it can't be deleted."
+        raise ConflictError("thread_answered", message)
+    answer_ids = await db.scalars(select(Answer.id).where(is_in_thread))
+    await delete_upvotes(db, [thread.id, *answer_ids])
+    await db.execute(delete(Notification).where(Notification.subject_id == thread.id))
+    await db.delete(thread)

@@ -1,0 +1,90 @@
+"""The current state of reported items, and the text around them."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from sqlalchemy import false, select, union_all
+from sqlalchemy.orm import aliased
+
+from teamwright.collaborations.models import Collaboration
+from teamwright.community.models import Answer, Thread
+from teamwright.context import Transaction
+from teamwright.members.models import Member
+from teamwright.moderation.models import Report
+from teamwright.workspace.models import Message
+
+PRECEDING_MESSAGE_COUNT = 3
+
+
+@dataclass
+class Surroundings:
+    parent_title: str | None = None
+    # The author's id and the body of each post that leads up to the item.
+    entries: list[tuple[UUID, str]] = field(default_factory=list)
+
+
+async def load_hidden_flags(db: Transaction, target_ids: Sequence[UUID]) -> dict[UUID, bool]:
+    """Return whether each item is hidden. A deleted item has no entry."""
+    statement = union_all(
+        *(
+            select(model.id, model.hidden).where(model.id.in_(target_ids))
+            for model in (Thread, Answer, Collaboration)
+        ),
+        *(
+            select(model.id, false()).where(model.id.in_(target_ids), model.deleted_at.is_(None))
+            for model in (Message, Member)
+        ),
+    )
+    return {target_id: hidden for target_id, hidden in await db.execute(statement)}
+
+
+async def load_thread_surroundings(
+    db: Transaction, thread_ids: Sequence[UUID]
+) -> dict[UUID, Surroundings]:
+    """Return the surroundings of an answer, by the id of its thread."""
+    threads = await db.scalars(select(Thread).where(Thread.id.in_(thread_ids)))
+    return {
+        thread.id: Surroundings(thread.title, [(thread.author_id, thread.body)])
+        for thread in threads
+    }
+
+
+async def load_message_surroundings(
+    db: Transaction, message_ids: Sequence[UUID]
+) -> dict[UUID, Surroundings]:
+    """A workspace is private, so a moderator sees only the few messages before the reported one."""
+    earlier = aliased(Message)
+    rows = await db.execute(
+        select(Message.id, Collaboration.title, earlier.author_id, earlier.body)
+        .join(Collaboration, Collaboration.id == Message.collaboration_id)
+        .outerjoin(
+            earlier,
+            (earlier.collaboration_id == Message.collaboration_id)
+            & earlier.sequence.between(
+                Message.sequence - PRECEDING_MESSAGE_COUNT, Message.sequence - 1
+            ),
+        )
+        .where(Message.id.in_(message_ids))
+        .order_by(earlier.sequence)
+    )
+    surroundings: dict[UUID, Surroundings] = {}
+    for message_id, title, author_id, body in rows:
+        entries = surroundings.setdefault(message_id, Surroundings(title)).entries
+        if body:
+            entries.append((author_id, body))
+    return surroundings
+
+
+async def load_surroundings(db: Transaction, reports: Sequence[Report]) -> list[Surroundings]:
+    """Return one item for each of `reports`, in the same order."""
+    by_thread = await load_thread_surroundings(
+        db, [report.parent_id for report in reports if report.parent_id]
+    )
+    by_message = await load_message_surroundings(db, [report.target_id for report in reports])
+    return [
+        by_thread[report.parent_id]
+        if report.parent_id in by_thread
+        else by_message.get(report.target_id, Surroundings())
+        for report in reports
+    ]
