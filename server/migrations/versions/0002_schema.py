@@ -369,6 +369,7 @@ def upgrade() -> None:
             name=op.f("uq_reports_target_id_target_type_reporter_id"),
         ),
     )
+    op.create_index(op.f("ix_reports_author_id"), "reports", ["author_id"], unique=False)
     op.create_index(op.f("ix_reports_status"), "reports", ["status"], unique=False)
     op.create_table(
         "sessions",
@@ -448,6 +449,7 @@ def upgrade() -> None:
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("tag_ids", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
         sa.Column("accepted_answer_id", sa.Uuid(), nullable=True),
         sa.Column(
             "has_accepted_answer",
@@ -478,6 +480,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_threads_author_id"), "threads", ["author_id"], unique=False)
     op.create_index("ix_threads_newest", "threads", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_threads_search_vector"),
+        "threads",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
     op.create_index(
         op.f("ix_threads_tag_ids"),
         "threads",
@@ -1122,6 +1131,7 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"tag_ids": "gin__int_ops"},
     )
+    op.drop_index(op.f("ix_threads_search_vector"), table_name="threads", postgresql_using="gin")
     op.drop_index("ix_threads_newest", table_name="threads")
     op.drop_index(op.f("ix_threads_author_id"), table_name="threads")
     op.drop_table("threads")
@@ -1131,6 +1141,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sessions_member_id"), table_name="sessions")
     op.drop_table("sessions")
     op.drop_index(op.f("ix_reports_status"), table_name="reports")
+    op.drop_index(op.f("ix_reports_author_id"), table_name="reports")
     op.drop_table("reports")
     op.drop_table("privacy_settings")
     op.drop_index(

@@ -26,7 +26,7 @@ class ThreadCreate(Schema):
     kind: ThreadKind
     title: ThreadTitle
     body: ThreadBody = ""
-    tags: ThreadTags = []
+    tags: ThreadTags = Field(default_factory=list)
 
 
 class ThreadUpdate(Schema):

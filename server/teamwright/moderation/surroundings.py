@@ -36,7 +36,7 @@ async def load_hidden_flags(db: Transaction, target_ids: Sequence[UUID]) -> dict
             for model in (Message, Member)
         ),
     )
-    return {target_id: hidden for target_id, hidden in await db.execute(statement)}
+    return dict((await db.execute(statement)).tuples().all())
 
 
 async def load_thread_surroundings(

@@ -1,3 +1,5 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from teamwright.applications.closing import withdraw_member_applications
 from teamwright.collaborations.listings import refresh_owner_listings
 from teamwright.context import Transaction
@@ -14,6 +16,6 @@ async def suspend_member(db: Transaction, member: Member) -> None:
     await refresh_owner_listings(db, member.id)
 
 
-async def lift_suspension(db: Transaction, member: Member) -> None:
+async def lift_suspension(db: AsyncSession, member: Member) -> None:
     member.suspended_at = None
     await refresh_owner_listings(db, member.id)
