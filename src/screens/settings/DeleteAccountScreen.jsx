@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDeleteAccount } from '../../api/account';
+import { useCurrentMember } from '../../api/currentMember';
+import { Button } from '../../components/controls/Button';
+import { SwitchRow } from '../../components/controls/SwitchRow';
+import { Icon } from '../../components/display/Icon';
+import { Text } from '../../components/display/Text';
+import { useConfirm } from '../../components/feedback/ConfirmProvider';
+import { Notice } from '../../components/feedback/Notice';
+import { useToast } from '../../components/feedback/ToastProvider';
+import { Card, RowGroup } from '../../components/layout/Card';
+import { PageTitle, ScreenHeader } from '../../components/layout/Headers';
+import {
+  Screen,
+  ScreenBody,
+  ScreenFooter,
+} from '../../components/layout/Screen';
+
+const CONSEQUENCE_ICONS = {
+  profile: 'account-remove-outline',
+  collaborations: 'close-circle-outline',
+  content: 'comment-text-outline',
+  email: 'email-outline',
+};
+
+function Consequences() {
+  const { t } = useTranslation('settings');
+  return (
+    <Card className="gap-3">
+      {Object.entries(CONSEQUENCE_ICONS).map(([name, icon]) => (
+        <View key={name} className="flex-row gap-3">
+          <Icon name={icon} color="muted" />
+          <Text className="flex-1">{t(`deletion.consequences.${name}`)}</Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation('settings');
+  const { plan } = useCurrentMember();
+  const [eraseText, setEraseText] = useState(false);
+  const confirmAction = useConfirm();
+  const showToast = useToast();
+  const deletion = useDeleteAccount({
+    onSuccess: () => showToast(t('deletion.done')),
+  });
+
+  async function deleteAccount() {
+    const isConfirmed = await confirmAction({
+      title: t('deletion.confirmTitle'),
+      message: t('deletion.confirmMessage'),
+      confirmLabel: t('deletion.confirm'),
+      cancelLabel: t('deletion.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deletion.mutate({ eraseText });
+    }
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('deletion.title')} />
+      <ScreenBody>
+        <PageTitle
+          title={t('deletion.heading')}
+          description={t('deletion.description')}
+        />
+        <Consequences />
+        <RowGroup>
+          <SwitchRow
+            label={t('deletion.eraseText')}
+            description={t('deletion.eraseTextDescription')}
+            value={eraseText}
+            onChange={setEraseText}
+          />
+        </RowGroup>
+        <Notice
+          tone={plan === 'free' ? 'neutral' : 'warning'}
+          icon="credit-card-outline"
+          message={t(
+            plan === 'free' ? 'deletion.billingIfAny' : 'deletion.billing',
+          )}
+        />
+      </ScreenBody>
+      <ScreenFooter>
+        {deletion.error && (
+          <Notice
+            tone="error"
+            icon="alert-circle-outline"
+            message={deletion.error.message}
+          />
+        )}
+        <Button
+          variant="danger"
+          label={t('deletion.submit')}
+          isBusy={deletion.isPending}
+          onPress={deleteAccount}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}
