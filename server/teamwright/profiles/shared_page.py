@@ -3,31 +3,16 @@
 from uuid import UUID
 
 from fastapi.responses import HTMLResponse
-from jinja2 import Environment, PackageLoader, StrictUndefined
 
 from teamwright.context import Transaction
 from teamwright.errors import NotFoundError
+from teamwright.pages import render_page
 from teamwright.pagination import PageRequest
 from teamwright.profiles.evidence import list_completed_collaborations
 from teamwright.profiles.summary import load_trust_summary
 from teamwright.profiles.viewing import load_profile_view
 from teamwright.trust.history import DailyScore
 
-TEMPLATES = Environment(
-    loader=PackageLoader("teamwright.profiles"),
-    autoescape=True,
-    undefined=StrictUndefined,
-    trim_blocks=True,
-    lstrip_blocks=True,
-)
-HEADERS = {
-    "Content-Security-Policy": (
-        "default-src 'none'; img-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'none'"
-    ),
-    "X-Robots-Tag": "noindex, nofollow",
-    # A privacy change applies to the next reader.
-    "Cache-Control": "no-store",
-}
 # The template's viewBox is this high, and one unit wide per day.
 GRAPH_HEIGHT = 100
 
@@ -39,10 +24,6 @@ def format_graph_points(history: list[DailyScore]) -> str:
         f"{index},{GRAPH_HEIGHT * (1 - day.score / top_score):.1f}"
         for index, day in enumerate(history)
     )
-
-
-def render_page(template_name: str, status_code: int, **values: object) -> HTMLResponse:
-    return HTMLResponse(TEMPLATES.get_template(template_name).render(values), status_code, HEADERS)
 
 
 async def render_profile_page(db: Transaction, member_id: UUID) -> HTMLResponse:

@@ -1,0 +1,24 @@
+"""Web pages for the links that members share. They are escaped, and not indexed or cached."""
+
+from fastapi.responses import HTMLResponse
+from jinja2 import Environment, PackageLoader, StrictUndefined
+
+TEMPLATES = Environment(
+    loader=PackageLoader("teamwright"),
+    autoescape=True,
+    undefined=StrictUndefined,
+    trim_blocks=True,
+    lstrip_blocks=True,
+)
+HEADERS = {
+    "Content-Security-Policy": (
+        "default-src 'none'; img-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'none'"
+    ),
+    "X-Robots-Tag": "noindex, nofollow",
+    # A privacy change applies to the next reader.
+    "Cache-Control": "no-store",
+}
+
+
+def render_page(template_name: str, status_code: int, **values: object) -> HTMLResponse:
+    return HTMLResponse(TEMPLATES.get_template(template_name).render(values), status_code, HEADERS)
