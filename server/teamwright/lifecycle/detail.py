@@ -14,6 +14,7 @@ from teamwright.collaborations.roles import list_roles
 from teamwright.collaborations.schemas import RoleSummary
 from teamwright.context import Transaction
 from teamwright.discover.saved import is_saved
+from teamwright.discover.sharing import get_share_url
 from teamwright.lifecycle.milestones import list_milestones
 from teamwright.lifecycle.schemas import (
     CollaborationDetail,
@@ -108,6 +109,7 @@ async def build_detail(
         team=build_team(seats, profiles, relation),
         viewer_relation=relation,
         is_saved=await is_saved(db, viewer.id, collaboration.id),
+        share_url=get_share_url(db.context.settings, collaboration.id),
         match_reasons=compute_match_reasons(viewer, collaboration, roles),
         pending_application_count=pending_counts.get(collaboration.id),
     )

@@ -9,6 +9,8 @@ from teamwright.collaborations.models import CollaborationModel, CollaborationTy
 from teamwright.fields import CalendarDate, CityName, MultiLine, SingleLine
 from teamwright.schemas import Schema, make_omittable
 from teamwright.tags.schemas import TagList, TagName
+from teamwright.workspace.milestones import MAX_MILESTONES
+from teamwright.workspace.schemas import MilestoneTitle
 
 Title = Annotated[str, Field(min_length=5, max_length=100), SingleLine]
 
@@ -25,7 +27,7 @@ class PlannedMilestone(Schema):
     id: UUID | None = Field(
         None, description="The milestone to change. Any other value adds a milestone."
     )
-    title: Annotated[str, Field(min_length=1, max_length=120), SingleLine]
+    title: MilestoneTitle
     due_date: CalendarDate
 
 
@@ -43,7 +45,7 @@ class CollaborationUpdate(Schema):
     start_date: CalendarDate | None = None
     target_end_date: CalendarDate | None = None
     roles: Annotated[list[RoleInput], Field(max_length=20)] = Field(default_factory=list)
-    milestones: Annotated[list[PlannedMilestone], Field(max_length=50)] = Field(
+    milestones: Annotated[list[PlannedMilestone], Field(max_length=MAX_MILESTONES)] = Field(
         default_factory=list
     )
 

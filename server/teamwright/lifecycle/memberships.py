@@ -16,6 +16,7 @@ from teamwright.realtime.events import (
     broadcast_collaboration_change,
     remove_from_collaboration_room,
 )
+from teamwright.workspace.tasks import unassign_open_tasks
 
 
 async def find_active_membership(
@@ -38,6 +39,7 @@ async def end_membership(
     membership.status = status
     role = await db.get_one(Role, membership.role_id, populate_existing=True)
     role.filled -= 1
+    await unassign_open_tasks(db, collaboration.id, membership.member_id)
     await refresh_listing(db, collaboration)
     await remove_from_collaboration_room(db, collaboration.id, membership.member_id)
     broadcast_collaboration_change(db, collaboration.id)

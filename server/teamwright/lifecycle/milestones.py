@@ -6,13 +6,14 @@ from sqlalchemy import select
 from teamwright.collaborations.models import Collaboration, Milestone
 from teamwright.context import Transaction
 from teamwright.lifecycle.inputs import PlannedMilestone
+from teamwright.workspace.milestones import MILESTONE_ORDER
 
 
 async def list_milestones(db: Transaction, collaboration_id: UUID) -> list[Milestone]:
     milestones = await db.scalars(
         select(Milestone)
         .where(Milestone.collaboration_id == collaboration_id)
-        .order_by(Milestone.due_date, Milestone.id)
+        .order_by(*MILESTONE_ORDER)
     )
     return list(milestones)
 

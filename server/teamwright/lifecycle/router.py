@@ -6,11 +6,13 @@ from fastapi import APIRouter, Depends
 from teamwright.collaborations.access import load_owned_collaboration, load_visible_collaboration
 from teamwright.collaborations.models import Collaboration
 from teamwright.context import Database
-from teamwright.lifecycle import editing, memberships, transitions
+from teamwright.lifecycle import editing, memberships, overview, transitions
 from teamwright.lifecycle.detail import build_detail
 from teamwright.lifecycle.inputs import CollaborationCreate, CollaborationUpdate
 from teamwright.lifecycle.schemas import CollaborationDetail
+from teamwright.lifecycle.overview_schemas import CollaborationRelation, MyCollaboration, MyCollaborationCounts
 from teamwright.members.dependencies import CurrentMember
+from teamwright.pagination import Page, Paging
 
 router = APIRouter(tags=["lifecycle"])
 
@@ -22,6 +24,19 @@ async def lock_owned_collaboration(
 
 
 OwnedCollaboration = Annotated[Collaboration, Depends(lock_owned_collaboration)]
+
+
+@router.get("/members/me/collaborations")
+async def list_my_collaborations(
+    db: Database, member: CurrentMember, page: Paging, relation: CollaborationRelation | None = None
+) -> Page[MyCollaboration]:
+    """Active ones first, then drafts, then ended ones. Within each, the latest change first."""
+    return await overview.list_my_collaborations(db, member.id, relation, page)
+
+
+@router.get("/members/me/collaborations/counts")
+async def count_my_collaborations(db: Database, member: CurrentMember) -> MyCollaborationCounts:
+    return await overview.count_my_collaborations(db, member.id)
 
 
 @router.post("/collaborations", status_code=201)

@@ -70,6 +70,7 @@ class CollaborationDetail(CollaborationFields):
     team: list[Teammate]
     viewer_relation: ViewerRelation
     is_saved: bool
+    share_url: str
     match_reasons: MatchReasons
     # Null unless the viewer is the owner.
     pending_application_count: int | None

@@ -2,20 +2,17 @@
 
 from dataclasses import dataclass
 
+from teamwright.collaborations.access import require_active_status
 from teamwright.collaborations.models import Collaboration
 from teamwright.collaborations.models import CollaborationStatus as Status
 from teamwright.errors import ConflictError
 
-FINAL_STATUS_REFUSALS = {
-    Status.COMPLETED: "This collaboration is completed, so it can't be changed.",
-    Status.CANCELLED: "This collaboration is cancelled, so it can't be changed.",
-}
 
 
 @dataclass(frozen=True)
 class Transition:
     target: Status
-    # A status without a refusal here or in `FINAL_STATUS_REFUSALS` allows the transition.
+    # Completed and cancelled are final. Any other status without a refusal allows the transition.
     refusals: dict[Status, str]
 
 
@@ -48,8 +45,8 @@ CANCEL = Transition(
 def apply_transition(collaboration: Collaboration, transition: Transition) -> None:
     """Set the status of `collaboration`, whose row lock the caller holds, or raise."""
     status = collaboration.status
-    if status in FINAL_STATUS_REFUSALS:
-        raise ConflictError("collaboration_ended", FINAL_STATUS_REFUSALS[status])
+    if status is not Status.DRAFT:
+        require_active_status(collaboration)
     if status in transition.refusals:
         raise ConflictError("invalid_transition", transition.refusals[status])
     collaboration.status = transition.target
