@@ -4,6 +4,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { client } from './client';
 import { CURRENT_MEMBER_KEY } from './currentMember';
 import {
@@ -14,6 +15,7 @@ import {
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
+const MINE_KEY = ['collaborations', 'mine'];
 const getPath = id => `/collaborations/${encodeURIComponent(id)}`;
 
 /** `data` is a `Schemas['CollaborationDetail']`. Without an `id`, nothing is requested. */
@@ -29,7 +31,7 @@ export function useCollaboration(id) {
 export function useMyCollaborations(relation) {
   return useInfiniteQuery({
     ...createListOptions(
-      ['collaborations', 'mine', relation],
+      [...MINE_KEY, relation],
       '/members/me/collaborations',
       { relation },
     ),
@@ -41,11 +43,24 @@ export function useMyCollaborations(relation) {
 export function useMyCollaborationCounts() {
   return useQuery({
     ...createQueryOptions(
-      ['collaborations', 'mine', 'counts'],
+      [...MINE_KEY, 'counts'],
       '/members/me/collaborations/counts',
     ),
     ...OFFLINE_COPY,
   });
+}
+
+/** Returns a stable function that refetches the member's lists and counts. */
+export function useRefreshMyCollaborations() {
+  const queryClient = useQueryClient();
+  return useCallback(
+    () =>
+      queryClient.invalidateQueries(
+        { queryKey: MINE_KEY },
+        { cancelRefetch: false },
+      ),
+    [queryClient],
+  );
 }
 
 /** A mutation whose route answers with a `Schemas['CollaborationDetail']`. */
@@ -96,7 +111,7 @@ export function useDeleteDraft() {
   return useMutation({
     mutationFn: id => client.delete(getPath(id)),
     onSuccess: () => {
-      queryClient.invalidateQueries({ queryKey: ['collaborations', 'mine'] });
+      queryClient.invalidateQueries({ queryKey: MINE_KEY });
     },
   });
 }

@@ -38,7 +38,9 @@ IS_SEAT_OF_ROW = (Membership.collaboration_id == Collaboration.id) & IS_ACTIVE_S
 IS_ROLE_OF_ROW = (Role.collaboration_id == Collaboration.id) & Role.deleted_at.is_(None)
 
 IDS_BY_RELATION: dict[CollaborationRelation, Select[tuple[UUID]]] = {
-    CollaborationRelation.OWNED: select(Collaboration.id).where(Collaboration.owner_id == MEMBER_ID),
+    CollaborationRelation.OWNED: select(Collaboration.id).where(
+        Collaboration.owner_id == MEMBER_ID
+    ),
     CollaborationRelation.JOINED: select(Membership.collaboration_id).where(
         Membership.member_id == MEMBER_ID, IS_ACTIVE_SEAT
     ),

@@ -9,8 +9,12 @@ from teamwright.context import Database
 from teamwright.lifecycle import editing, memberships, overview, transitions
 from teamwright.lifecycle.detail import build_detail
 from teamwright.lifecycle.inputs import CollaborationCreate, CollaborationUpdate
+from teamwright.lifecycle.overview_schemas import (
+    CollaborationRelation,
+    MyCollaboration,
+    MyCollaborationCounts,
+)
 from teamwright.lifecycle.schemas import CollaborationDetail
-from teamwright.lifecycle.overview_schemas import CollaborationRelation, MyCollaboration, MyCollaborationCounts
 from teamwright.members.dependencies import CurrentMember
 from teamwright.pagination import Page, Paging
 

@@ -8,7 +8,6 @@ from teamwright.collaborations.models import CollaborationStatus as Status
 from teamwright.errors import ConflictError
 
 
-
 @dataclass(frozen=True)
 class Transition:
     target: Status

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/controls/Button';
+import { useToast } from '../../../components/feedback/ToastProvider';
+import { ScreenFooter } from '../../../components/layout/Screen';
+import { joinFacts } from '../descriptions';
+import { listMissingFields } from '../form/formValidation';
+import { isOwner, isVisitor } from '../permissions';
+import { usePublish } from '../usePublish';
+
+function DraftButton({ collaboration }) {
+  const { t } = useTranslation('collaborations');
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { publish, isPublishing } = usePublish();
+  const collaborationId = collaboration.id;
+
+  return listMissingFields(collaboration).length > 0 ? (
+    <Button
+      label={t('detail.continueEditing')}
+      onPress={() =>
+        navigation.navigate('CollaborationForm', { collaborationId })
+      }
+    />
+  ) : (
+    <Button
+      label={t('form.publish')}
+      isBusy={isPublishing}
+      onPress={() =>
+        publish(collaborationId).catch(error => showToast(error.message))
+      }
+    />
+  );
+}
+
+/** The primary button is Applicants while some await a decision, and otherwise the workspace. */
+function TeamButtons({ collaboration }) {
+  const { t } = useTranslation('collaborations');
+  const navigation = useNavigation();
+  const { id: collaborationId, pendingApplicationCount } = collaboration;
+  const hasApplicants = pendingApplicationCount > 0;
+  const openScreen = name =>
+    navigation.navigate(name, { collaborationId }, { pop: true });
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {isOwner(collaboration) && (
+        <View className="grow">
+          <Button
+            variant={hasApplicants ? 'primary' : 'secondary'}
+            label={joinFacts(t('detail.applicants'), pendingApplicationCount)}
+            onPress={() => openScreen('Applicants')}
+          />
+        </View>
+      )}
+      <View className="grow">
+        <Button
+          variant={hasApplicants ? 'secondary' : 'primary'}
+          label={t('detail.openWorkspace')}
+          onPress={() => openScreen('Workspace')}
+        />
+      </View>
+    </View>
+  );
+}
+
+export function DetailFooter({ collaboration }) {
+  if (isVisitor(collaboration)) {
+    return null;
+  }
+  return (
+    <ScreenFooter>
+      {collaboration.status === 'draft' ? (
+        <DraftButton collaboration={collaboration} />
+      ) : (
+        <TeamButtons collaboration={collaboration} />
+      )}
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { useForm } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { ActionSheet } from '../../../components/controls/OverflowMenu';
+import { pickChanges } from './formValues';
+import { useFormValues } from './useFormValues';
+import { useUnsavedWork } from './useUnsavedWork';
+
+/** Stores each change on the phone, and asks what to do with the changes on leaving. */
+export function UnsavedWorkGuard({ saved }) {
+  const { t } = useTranslation('collaborations');
+  const navigation = useNavigation();
+  const form = useForm();
+  const values = useFormValues();
+  const { saveDraft: storeWork } = useUnsavedWork(saved.id);
+  const [leaveAction, setLeaveAction] = useState(null);
+  const work = useMemo(() => {
+    const changes = pickChanges(values, saved.values);
+    return Object.keys(changes).length > 0
+      ? { clientId: saved.clientId, changes }
+      : undefined;
+  }, [values, saved]);
+
+  useEffect(() => {
+    storeWork(work);
+  }, [storeWork, work]);
+
+  usePreventRemove(Boolean(work), ({ data }) => {
+    if (form.getState().submitting) {
+      navigation.dispatch(data.action);
+      return;
+    }
+    Keyboard.dismiss();
+    setLeaveAction(data.action);
+  });
+
+  if (!leaveAction) {
+    return null;
+  }
+  return (
+    <ActionSheet
+      title={t('form.leave.title')}
+      onClose={() => setLeaveAction(null)}
+      actions={[
+        {
+          label: t('discard.cancel'),
+          icon: 'pencil-outline',
+          onPress: () => {},
+        },
+        {
+          label: t('form.leave.later'),
+          description: t('form.leave.laterDescription'),
+          icon: 'clock-outline',
+          onPress: () => navigation.dispatch(leaveAction),
+        },
+        {
+          label: t('form.leave.discard'),
+          icon: 'delete-outline',
+          isDestructive: true,
+          onPress: () => {
+            storeWork(undefined);
+            navigation.dispatch(leaveAction);
+          },
+        },
+      ]}
+    />
+  );
+}
