@@ -3,7 +3,7 @@
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Select, SQLColumnExpression, func, null, select
+from sqlalchemy import Select, SQLColumnExpression, select
 
 from dev.demo.dataset import DemoDataset, get_past_time
 from teamwright.applications.models import Application, ApplicationStatus, Invitation
