@@ -22,18 +22,14 @@ MAX_FILTER_VALUES = 20
 ListingFilters = dict[str, Any]
 
 
+def declare_repeated(name: str) -> Any:
+    return Query(alias=name, max_length=MAX_FILTER_VALUES)
+
+
 async def parse_filters(
-    types: Annotated[
-        list[CollaborationType],
-        Query(alias="type", default_factory=list, max_length=MAX_FILTER_VALUES),
-    ],
-    models: Annotated[
-        list[CollaborationModel],
-        Query(alias="model", default_factory=list, max_length=MAX_FILTER_VALUES),
-    ],
-    skills: Annotated[
-        list[TagName], Query(alias="skill", default_factory=list, max_length=MAX_FILTER_VALUES)
-    ],
+    types: Annotated[list[CollaborationType] | None, declare_repeated("type")] = None,
+    models: Annotated[list[CollaborationModel] | None, declare_repeated("model")] = None,
+    skills: Annotated[list[TagName] | None, declare_repeated("skill")] = None,
     q: SearchText = "",
     city: CityName = "",
     remote: bool | None = None,
@@ -41,9 +37,9 @@ async def parse_filters(
 ) -> ListingFilters:
     values = {
         "search_query": build_search_query(q) or None,
-        "types": types or None,
-        "models": models or None,
-        "skill_keys": [normalize_key(skill) for skill in skills] or None,
+        "types": types,
+        "models": models,
+        "skill_keys": skills and [normalize_key(skill) for skill in skills],
         "city_key": normalize_key(city) or None,
         "remote": remote,
         "saved": saved or None,
