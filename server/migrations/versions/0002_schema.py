@@ -605,6 +605,65 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_endorsements_to_id"), "endorsements", ["to_id"], unique=False)
     op.create_table(
+        "listing_documents",
+        sa.Column("collaboration_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_owner_suspended", sa.Boolean(), nullable=False),
+        sa.Column("remote", sa.Boolean(), nullable=False),
+        sa.Column("open_skill_ids", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("topic_ids", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("city_key", sa.Text(), nullable=True),
+        sa.Column("pro_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "project",
+                "business",
+                "career_growth",
+                "research",
+                name="collaborationtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "model",
+            sa.Enum(
+                "equity",
+                "paid",
+                "revenue_share",
+                "volunteer",
+                "learning",
+                name="collaborationmodel",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("open_seats", sa.Integer(), nullable=False),
+        sa.Column("open_skills", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["collaboration_id"],
+            ["collaborations.id"],
+            name=op.f("fk_listing_documents_collaboration_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("collaboration_id", name=op.f("pk_listing_documents")),
+    )
+    op.create_index(
+        op.f("ix_listing_documents_owner_id"), "listing_documents", ["owner_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_listing_documents_search_vector"),
+        "listing_documents",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
         "listings",
         sa.Column("collaboration_id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -642,6 +701,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("open_role_count", sa.Integer(), nullable=False),
         sa.Column("role_skill_ids", postgresql.ARRAY(sa.Integer(), dimensions=2), nullable=False),
         sa.ForeignKeyConstraint(
             ["collaboration_id"],
@@ -762,63 +822,6 @@ def upgrade() -> None:
         "saved_collaborations",
         ["collaboration_id"],
         unique=False,
-    )
-    op.create_table(
-        "search_listings",
-        sa.Column("collaboration_id", sa.Uuid(), nullable=False),
-        sa.Column("owner_id", sa.Uuid(), nullable=False),
-        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("is_owner_suspended", sa.Boolean(), nullable=False),
-        sa.Column("remote", sa.Boolean(), nullable=False),
-        sa.Column("open_skill_ids", postgresql.ARRAY(sa.Integer()), nullable=False),
-        sa.Column("topic_ids", postgresql.ARRAY(sa.Integer()), nullable=False),
-        sa.Column("city_key", sa.Text(), nullable=True),
-        sa.Column("pro_until", sa.DateTime(timezone=True), nullable=True),
-        sa.Column(
-            "type",
-            sa.Enum(
-                "project",
-                "business",
-                "career_growth",
-                "research",
-                name="collaborationtype",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "model",
-            sa.Enum(
-                "equity",
-                "paid",
-                "revenue_share",
-                "volunteer",
-                "learning",
-                name="collaborationmodel",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["collaboration_id"],
-            ["collaborations.id"],
-            name=op.f("fk_search_listings_collaboration_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("collaboration_id", name=op.f("pk_search_listings")),
-    )
-    op.create_index(
-        op.f("ix_search_listings_owner_id"), "search_listings", ["owner_id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_search_listings_search_vector"),
-        "search_listings",
-        ["search_vector"],
-        unique=False,
-        postgresql_using="gin",
     )
     op.create_table(
         "socket_connections",
@@ -1096,13 +1099,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_socket_connections_member_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
     op.drop_index(
-        op.f("ix_search_listings_search_vector"),
-        table_name="search_listings",
-        postgresql_using="gin",
-    )
-    op.drop_index(op.f("ix_search_listings_owner_id"), table_name="search_listings")
-    op.drop_table("search_listings")
-    op.drop_index(
         op.f("ix_saved_collaborations_collaboration_id"), table_name="saved_collaborations"
     )
     op.drop_table("saved_collaborations")
@@ -1115,6 +1111,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_listings_published_at"), table_name="listings")
     op.drop_index(op.f("ix_listings_owner_id"), table_name="listings")
     op.drop_table("listings")
+    op.drop_index(
+        op.f("ix_listing_documents_search_vector"),
+        table_name="listing_documents",
+        postgresql_using="gin",
+    )
+    op.drop_index(op.f("ix_listing_documents_owner_id"), table_name="listing_documents")
+    op.drop_table("listing_documents")
     op.drop_index(op.f("ix_endorsements_to_id"), table_name="endorsements")
     op.drop_table("endorsements")
     op.drop_index(op.f("ix_dismissals_collaboration_id"), table_name="dismissals")

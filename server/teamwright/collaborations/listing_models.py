@@ -9,6 +9,9 @@ from teamwright.collaborations.models import CollaborationModel, CollaborationTy
 from teamwright.database import Base, CollaborationId
 from teamwright.search import SearchVector
 
+# Recommendations read this many rows of `Listing.role_skill_ids`.
+MAX_ROLES = 20
+
 
 class ListingColumns(Base):
     """What Discover ranks and filters an open collaboration by. Id arrays are sorted."""
@@ -34,23 +37,26 @@ class Listing(ListingColumns):
     __tablename__ = "listings"
     __table_args__ = (Index(None, "published_at"),)
 
+    open_role_count: Mapped[int] = mapped_column(sort_order=1)
     # One row of skill ids per role with a free seat.
     role_skill_ids: Mapped[list[list[int]]] = mapped_column(
         ARRAY(Integer, dimensions=2), sort_order=1
     )
 
 
-class SearchListing(ListingColumns):
-    """The same row with its search terms.
+class ListingDocument(ListingColumns):
+    """The wide row that search scans and that a card shows.
 
-    The terms would triple the size of `listings`, and a join to them would double the time of a
+    It repeats the ranking columns, because a join to `listings` would add half to the time of a
     search for a common prefix.
     """
 
-    __tablename__ = "search_listings"
+    __tablename__ = "listing_documents"
     __table_args__ = (Index(None, "search_vector", postgresql_using="gin"),)
 
+    open_seats: Mapped[int] = mapped_column(sort_order=1)
+    open_skills: Mapped[list[str]] = mapped_column(sort_order=1)
     search_vector: Mapped[SearchVector] = mapped_column(sort_order=1)
 
 
-LISTING_TABLES: tuple[type[ListingColumns], ...] = (Listing, SearchListing)
+LISTING_TABLES: tuple[type[ListingColumns], ...] = (Listing, ListingDocument)

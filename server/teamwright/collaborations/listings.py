@@ -12,8 +12,9 @@ from teamwright.collaborations.listing_models import (
     LISTING_TABLES,
     Listing,
     ListingColumns,
-    SearchListing,
+    ListingDocument,
 )
+from teamwright.collaborations.matching import list_open_skills
 from teamwright.collaborations.models import Collaboration, CollaborationStatus, Role
 from teamwright.collaborations.roles import list_roles
 from teamwright.context import Transaction
@@ -50,10 +51,16 @@ def build_collaboration_columns(
         "type": collaboration.type,
         "model": collaboration.model,
     }
-    return {
-        Listing: columns | {"role_skill_ids": build_role_skill_matrix(open_roles)},
-        SearchListing: columns | {"search_vector": build_search_vector(texts)},
+    role_columns = {
+        "open_role_count": len(open_roles),
+        "role_skill_ids": build_role_skill_matrix(open_roles),
     }
+    document_columns = {
+        "open_seats": sum(role.seats - role.filled for role in open_roles),
+        "open_skills": list_open_skills(open_roles),
+        "search_vector": build_search_vector(texts),
+    }
+    return {Listing: columns | role_columns, ListingDocument: columns | document_columns}
 
 
 def build_owner_columns(owner: Member) -> dict[str, Any]:

@@ -44,6 +44,8 @@ class MatchReasons(Schema):
 
 
 class MatchableCollaboration(Protocol):
+    """A `Collaboration`, or a row with these columns."""
+
     @property
     def type(self) -> CollaborationType | None: ...
     @property
@@ -82,11 +84,10 @@ def get_match_strength(score: int) -> MatchStrength | None:
     return MatchStrength.GOOD if score >= GOOD_MATCH_SCORE else None
 
 
-def compute_match_reasons(
-    viewer: Member, collaboration: MatchableCollaboration, roles: Iterable[MatchableRole]
+def build_match_reasons(
+    viewer: Member, collaboration: MatchableCollaboration, open_skills: Iterable[str]
 ) -> MatchReasons:
-    """`roles` holds the roles of `collaboration` that are not deleted. Full ones are ignored."""
-    skills = list_shared_tags(list_open_skills(roles), viewer.skills)
+    skills = list_shared_tags(open_skills, viewer.skills)
     interests = list_shared_tags(collaboration.topics, viewer.interests)
     is_same_city = viewer.city_key is not None and viewer.city_key == collaboration.city_key
     is_remote = collaboration.remote
@@ -104,3 +105,10 @@ def compute_match_reasons(
         same_city=is_same_city,
         remote=is_remote,
     )
+
+
+def compute_match_reasons(
+    viewer: Member, collaboration: MatchableCollaboration, roles: Iterable[MatchableRole]
+) -> MatchReasons:
+    """`roles` holds the roles of `collaboration` that are not deleted. Full ones are ignored."""
+    return build_match_reasons(viewer, collaboration, list_open_skills(roles))

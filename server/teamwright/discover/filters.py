@@ -6,7 +6,7 @@ from fastapi import Query
 from sqlalchemy import ColumnElement, Text, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from teamwright.collaborations.listing_models import ListingColumns, SearchListing
+from teamwright.collaborations.listing_models import ListingColumns, ListingDocument
 from teamwright.collaborations.models import CollaborationModel, CollaborationType
 from teamwright.discover.models import SavedCollaboration
 from teamwright.discover.scoring import VIEWER_ID
@@ -48,7 +48,7 @@ async def parse_filters(
 
 
 def build_filter_conditions(table: type[ListingColumns]) -> dict[str, ColumnElement[bool]]:
-    """Return the condition of each key of `ListingFilters`. Search needs `SearchListing`."""
+    """Return the condition of each key of `ListingFilters`. Search needs `ListingDocument`."""
     skill_ids = select(func.array_agg(Tag.id)).where(
         Tag.key == any_(bindparam("skill_keys", type_=ARRAY(Text)))
     )
@@ -56,7 +56,9 @@ def build_filter_conditions(table: type[ListingColumns]) -> dict[str, ColumnElem
         SavedCollaboration.member_id == VIEWER_ID
     )
     return {
-        "search_query": match_search_query(SearchListing.search_vector, bindparam("search_query")),
+        "search_query": match_search_query(
+            ListingDocument.search_vector, bindparam("search_query")
+        ),
         "types": table.type == any_(bindparam("types", type_=ARRAY(Text))),
         "models": table.model == any_(bindparam("models", type_=ARRAY(Text))),
         "skill_keys": table.open_skill_ids.bool_op("&&")(skill_ids.scalar_subquery()),

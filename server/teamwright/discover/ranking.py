@@ -6,9 +6,9 @@ from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, bindparam, literal_column, select, tuple_
+from sqlalchemy import ColumnElement, Row, Select, bindparam, select, tuple_
 
-from teamwright.collaborations.listing_models import Listing, ListingColumns, SearchListing
+from teamwright.collaborations.listing_models import Listing, ListingColumns, ListingDocument
 from teamwright.collaborations.matching import PRO_POINTS, SKILL_POINTS
 from teamwright.context import Transaction
 from teamwright.discover.filters import ListingFilters, build_filter_conditions
@@ -18,6 +18,7 @@ from teamwright.discover.scoring import (
     award_points,
     build_viewer_parameters,
     count_shared_ids,
+    inline_integer,
     is_visible_to_viewer,
     score_interests_and_location,
 )
@@ -42,7 +43,7 @@ def select_page(scores: Select[Any], has_cursor: bool) -> Select[Any]:
     """Order and limit a statement from `select_scores`."""
     if has_cursor:
         # OFFSET 0 keeps the planner from inlining the score, and so from computing it twice.
-        columns = scores.offset(literal_column("0")).subquery().columns
+        columns = scores.offset(inline_integer(0)).subquery().columns
         boundary = (
             bindparam(name, type_=column.type)
             for name, column in zip(CURSOR_TYPES, columns, strict=True)
@@ -68,7 +69,7 @@ async def fetch_ranked_page(
 
 @cache
 def build_ranking_statement(filter_names: tuple[str, ...], has_cursor: bool) -> Select[Any]:
-    table = SearchListing if "search_query" in filter_names else Listing
+    table = ListingDocument if "search_query" in filter_names else Listing
     score = (
         SKILL_POINTS * count_shared_ids(table.open_skill_ids, VIEWER_SKILL_IDS)
         + score_interests_and_location(table)

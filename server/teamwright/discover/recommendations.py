@@ -18,7 +18,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from teamwright.applications.models import Application
-from teamwright.collaborations.listing_models import Listing
+from teamwright.collaborations.listing_models import MAX_ROLES, Listing
 from teamwright.collaborations.matching import FAVORED_BY_GOAL, GOAL_POINTS, SKILL_POINTS
 from teamwright.collaborations.models import Membership
 from teamwright.context import Transaction
@@ -31,6 +31,7 @@ from teamwright.discover.scoring import (
     award_points,
     build_viewer_parameters,
     count_shared_ids,
+    inline_integer,
     score_interests_and_location,
 )
 from teamwright.members.models import Member
@@ -52,15 +53,21 @@ def select_known_ids() -> CompoundSelect[Any]:
 
 def count_best_role_skills() -> ColumnElement[int]:
     """The most skills that the viewer shares with any one role that has a free seat."""
-    matrix = Listing.role_skill_ids
-    roles = select(func.generate_subscripts(matrix, 1).label("index")).correlate(Listing).subquery()
-    role_skill_ids = matrix[roles.c.index : roles.c.index]
-    best_count = select(func.max(count_shared_ids(role_skill_ids, VIEWER_SKILL_IDS)))
-    # Most listings share fewer than two skills over all roles, and skip the subquery.
+    # One term per role costs half of what a subquery over the roles does.
+    role_counts = (
+        case(
+            (
+                Listing.open_role_count >= index,
+                count_shared_ids(Listing.role_skill_ids[index:index], VIEWER_SKILL_IDS),
+            )
+        )
+        for index in map(inline_integer, range(1, MAX_ROLES + 1))
+    )
+    # Most listings share fewer than two skills over all their roles, which settles the count.
     return case(
-        {0: 0, 1: 1},
+        *((inline_integer(count), inline_integer(count)) for count in (0, 1)),
         value=count_shared_ids(Listing.open_skill_ids, VIEWER_SKILL_IDS),
-        else_=best_count.select_from(roles).correlate(Listing).scalar_subquery(),
+        else_=func.greatest(*role_counts),
     )
 
 
@@ -69,7 +76,7 @@ def build_recommendation_statement(has_cursor: bool) -> Select[Any]:
     fits_goal = (Listing.type == any_(FAVORED_VALUES)) | (Listing.model == any_(FAVORED_VALUES))
     shares_skill = Listing.open_skill_ids.bool_op("&&")(VIEWER_SKILL_IDS)
     shares_interest = Listing.topic_ids.bool_op("&&")(VIEWER_INTEREST_IDS)
-    has_free_seat = func.cardinality(Listing.role_skill_ids) > 0
+    has_free_seat = Listing.open_role_count > 0
     score = (
         SKILL_POINTS * count_best_role_skills()
         + score_interests_and_location(Listing)

@@ -17,6 +17,7 @@ from sqlalchemy import (
     bindparam,
     case,
     func,
+    literal_column,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 
@@ -44,6 +45,11 @@ def build_viewer_parameters(viewer: Member) -> dict[str, Any]:
     }
 
 
+def inline_integer(value: int) -> ColumnElement[int]:
+    """A constant in the SQL text, which costs less per row than a bind parameter."""
+    return literal_column(str(value), Integer)
+
+
 def count_shared_ids(
     ids: SQLColumnExpression[Any], viewer_ids: BindParameter[Any]
 ) -> ColumnElement[int]:
@@ -51,7 +57,7 @@ def count_shared_ids(
 
 
 def award_points(points: int, condition: ColumnElement[bool]) -> ColumnElement[int]:
-    return case((condition, points), else_=0)
+    return case((condition, inline_integer(points)), else_=inline_integer(0))
 
 
 def score_interests_and_location(table: type[ListingColumns]) -> ColumnElement[int]:

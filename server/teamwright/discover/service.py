@@ -1,22 +1,20 @@
-"""Ranks first, then loads one page of cards with two more queries."""
+"""Ranks first, then loads one page of cards by id."""
 
 from collections import defaultdict
-from typing import Any, NamedTuple
+from types import SimpleNamespace
 from uuid import UUID
 
-from sqlalchemy import Row, Uuid, any_, bindparam, func, select
+from sqlalchemy import Uuid, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from teamwright.collaborations.listing_models import Listing
+from teamwright.collaborations.listing_models import ListingDocument
 from teamwright.collaborations.matching import (
-    compute_match_reasons,
-    list_open_skills,
+    build_match_reasons,
     list_shared_tags,
 )
 from teamwright.collaborations.models import Collaboration, Role
 from teamwright.collaborations.schemas import RoleSummary
 from teamwright.context import Transaction
-from teamwright.database import get_current_time
 from teamwright.discover.filters import ListingFilters
 from teamwright.discover.ranking import RankedPage, rank_listings
 from teamwright.discover.recommendations import rank_recommendations
@@ -33,11 +31,13 @@ from teamwright.pagination import Page, PageRequest
 NEED_EXCERPT_LENGTH = 200
 
 PAGE_IDS = bindparam("collaboration_ids", type_=ARRAY(Uuid))
-COLLABORATIONS_WITH_OWNERS = (
+CARD_ROWS = (
     select(
-        Listing.collaboration_id,
-        Listing.published_at,
-        Listing.pro_until,
+        ListingDocument.collaboration_id,
+        ListingDocument.published_at,
+        ListingDocument.open_seats,
+        ListingDocument.open_skills.label("skills"),
+        func.coalesce(ListingDocument.pro_until > func.now(), False).label("is_pro"),
         Collaboration.title,
         Collaboration.type,
         Collaboration.model,
@@ -49,12 +49,12 @@ COLLABORATIONS_WITH_OWNERS = (
         Collaboration.city_key,
         *SUMMARY_COLUMNS,
     )
-    .join_from(Listing, Collaboration)
+    .join_from(ListingDocument, Collaboration)
     .join(Member)
-    .where(Listing.collaboration_id == any_(PAGE_IDS))
+    .where(ListingDocument.collaboration_id == any_(PAGE_IDS))
 )
 OPEN_ROLES = (
-    select(Role.collaboration_id, *(getattr(Role, name) for name in RoleSummary.model_fields))
+    select(Role)
     .where(
         Role.collaboration_id == any_(PAGE_IDS),
         Role.deleted_at.is_(None),
@@ -64,54 +64,45 @@ OPEN_ROLES = (
 )
 
 
-class Match(NamedTuple):
-    score: int
-    # A row of `COLLABORATIONS_WITH_OWNERS`, whose `id` is the owner's.
-    collaboration: Row[Any]
-    open_roles: list[Row[Any]]
+async def load_card_fields(db: Transaction, ranked_page: RankedPage) -> list[SimpleNamespace]:
+    """Return the fields in rank order, without a collaboration that closed since the ranking."""
+    scores_by_id = {collaboration_id: score for score, _, collaboration_id in ranked_page.rows}
+    result = await db.execute(CARD_ROWS, {PAGE_IDS.key: list(scores_by_id)})
+    names = list(result.keys())
+    fields_by_id = {}
+    for row in result.all():
+        fields = SimpleNamespace(**dict(zip(names, row, strict=True)))
+        fields.id = fields.collaboration_id
+        fields.owner = build_member_summary(row)
+        fields.match_score = scores_by_id[fields.id]
+        fields_by_id[fields.id] = fields
+    return [fields_by_id[key] for key in scores_by_id if key in fields_by_id]
 
 
-async def load_matches(db: Transaction, ranked_page: RankedPage) -> list[Match]:
-    """A collaboration that has closed since the ranking query is left out."""
-    scores_by_id = {row.collaboration_id: row.score for row in ranked_page.rows}
-    parameters = {PAGE_IDS.key: list(scores_by_id)}
-    rows = await db.execute(COLLABORATIONS_WITH_OWNERS, parameters)
-    rows_by_id = {row.collaboration_id: row for row in rows.all()}
-    roles_by_id: dict[UUID, list[Row[Any]]] = defaultdict(list)
-    for role in (await db.execute(OPEN_ROLES, parameters)).all():
+async def load_open_roles(db: Transaction, collaboration_ids: list[UUID]) -> dict[UUID, list[Role]]:
+    roles_by_id = defaultdict(list)
+    for role in await db.scalars(OPEN_ROLES, {PAGE_IDS.key: collaboration_ids}):
         roles_by_id[role.collaboration_id].append(role)
-    return [
-        Match(score, rows_by_id[collaboration_id], roles_by_id[collaboration_id])
-        for collaboration_id, score in scores_by_id.items()
-        if collaboration_id in rows_by_id
-    ]
+    return roles_by_id
 
 
-def build_collaboration_fields(row: Row[Any]) -> dict[str, Any]:
-    return row._asdict() | {"id": row.collaboration_id, "owner": build_member_summary(row)}
-
-
-def build_card(viewer: Member, match: Match) -> CollaborationCard:
-    score, row, roles = match
+def build_card(viewer: Member, fields: SimpleNamespace) -> CollaborationCard:
     return CollaborationCard(
-        **build_collaboration_fields(row),
-        skills=list_open_skills(roles),
-        open_seats=sum(role.seats - role.filled for role in roles),
-        is_own=row.id == viewer.id,
-        is_pro=row.pro_until is not None and row.pro_until > get_current_time(),
-        match_score=score,
-        match_reasons=compute_match_reasons(viewer, row, roles),
+        **vars(fields),
+        is_own=fields.owner.id == viewer.id,
+        match_reasons=build_match_reasons(viewer, fields, fields.skills),
     )
 
 
-def build_recommendation(viewer: Member, match: Match) -> Recommendation:
-    score, row, roles = match
-    best_role = max(roles, key=lambda role: len(list_shared_tags(role.skills, viewer.skills)))
+def build_recommendation(
+    viewer: Member, fields: SimpleNamespace, open_roles: list[Role]
+) -> Recommendation:
+    best_role = max(open_roles, key=lambda role: len(list_shared_tags(role.skills, viewer.skills)))
     return Recommendation(
         role=RoleSummary.model_validate(best_role),
-        collaboration=RecommendedCollaboration(**build_collaboration_fields(row)),
-        match_score=score,
-        match_reasons=compute_match_reasons(viewer, row, [best_role]),
+        collaboration=RecommendedCollaboration.model_validate(fields),
+        match_score=fields.match_score,
+        match_reasons=build_match_reasons(viewer, fields, best_role.skills),
     )
 
 
@@ -119,7 +110,7 @@ async def list_cards(
     db: Transaction, viewer: Member, filters: ListingFilters, page: PageRequest
 ) -> Page[CollaborationCard]:
     ranked_page = await rank_listings(db, viewer, filters, page)
-    cards = [build_card(viewer, match) for match in await load_matches(db, ranked_page)]
+    cards = [build_card(viewer, fields) for fields in await load_card_fields(db, ranked_page)]
     return Page[CollaborationCard](items=cards, next_cursor=ranked_page.next_cursor)
 
 
@@ -127,7 +118,12 @@ async def list_recommendations(
     db: Transaction, viewer: Member, page: PageRequest
 ) -> Page[Recommendation]:
     ranked_page = await rank_recommendations(db, viewer, page)
-    matches = await load_matches(db, ranked_page)
-    # The last free seat can fill after the ranking query.
-    items = [build_recommendation(viewer, match) for match in matches if match.open_roles]
+    cards = await load_card_fields(db, ranked_page)
+    roles_by_id = await load_open_roles(db, [fields.id for fields in cards])
+    items = [
+        build_recommendation(viewer, fields, roles_by_id[fields.id])
+        for fields in cards
+        # The last free seat can fill after the ranking query.
+        if fields.id in roles_by_id
+    ]
     return Page[Recommendation](items=items, next_cursor=ranked_page.next_cursor)
