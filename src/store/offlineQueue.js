@@ -1,8 +1,4 @@
-import {
-  createListenerMiddleware,
-  createSelector,
-  createSlice,
-} from '@reduxjs/toolkit';
+import { createListenerMiddleware, createSlice } from '@reduxjs/toolkit';
 import { getMemberKey, readValue, writeValue } from '../services/storage';
 import { createUuid } from '../utils/uuid';
 import { selectMemberId, setSession } from './session';
@@ -71,9 +67,13 @@ export const { enqueueItem, failItem, removeItem } = queueSlice.actions;
 export const { selectQueuedItems, selectQueuedItemCount, selectNextItem } =
   queueSlice.selectors;
 
-export const selectFailedItems = createSelector(selectQueuedItems, items =>
-  items.filter(item => item.error),
-);
+export function isMessageItem(item) {
+  return item.event === 'message:send';
+}
+
+export function isTaskItem(item) {
+  return !isMessageItem(item);
+}
 
 function getStorageKey(memberId) {
   return getMemberKey(memberId, 'queue');
