@@ -26,7 +26,7 @@ function useRefusalToast() {
   const navigation = useNavigation();
   const showToast = useToast();
   return item => {
-    const tab = isMessageItem(item) ? 'Discussion' : 'Tasks';
+    const tab = isMessageItem(item) ? 'discussion' : 'tasks';
     const { collaborationId } = item.payload;
     showToast(t(`queue.refused.${tab}`), {
       label: t('queue.view'),

@@ -1,0 +1,104 @@
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useCurrentMember } from '../../../api/currentMember';
+import { useMessages, useSendMessage } from '../../../api/messages';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { LIMITS } from '../../../constants/api';
+import { useQueuedItems } from '../../../hooks/useQueuedItems';
+import { isMessageItem } from '../../../store/offlineQueue';
+import { Composer } from '../Composer';
+import { FailedItems } from '../FailedItems';
+import { TabLayout, tabStyles } from '../TabLayout';
+import { useWorkspace } from '../WorkspaceContext';
+import { MessageActions } from './MessageActions';
+import { MessageList } from './MessageList';
+import {
+  buildMessageRows,
+  convertPendingItems,
+  mergePendingMessages,
+} from './messageRows';
+import { useReadMarker } from './unread';
+
+function EmptyDiscussion() {
+  const { t } = useTranslation('workspace');
+  const { isReadOnly } = useWorkspace();
+  return (
+    <ScrollView contentContainerStyle={tabStyles.content}>
+      <EmptyState
+        icon="forum-outline"
+        title={t(isReadOnly ? 'discussion.none' : 'discussion.emptyTitle')}
+        message={!isReadOnly && t('discussion.emptyMessage')}
+      />
+    </ScrollView>
+  );
+}
+
+export function DiscussionTab() {
+  const { t } = useTranslation('workspace');
+  const { collaborationId } = useWorkspace();
+  const member = useCurrentMember();
+  const query = useMessages(collaborationId);
+  const messages = query.data ?? [];
+  const queuedItems = useQueuedItems(isMessageItem, collaborationId);
+  const sendMessage = useSendMessage(collaborationId);
+  const firstUnread = useReadMarker(messages);
+  const listRef = useRef();
+  const [selectedMessage, setSelectedMessage] = useState(null);
+
+  const pendingMessages = useMemo(
+    () => convertPendingItems(queuedItems, member),
+    [queuedItems, member],
+  );
+  const rows = buildMessageRows(
+    mergePendingMessages(pendingMessages, messages),
+    firstUnread,
+  );
+  const hasFailedItems = queuedItems.some(item => item.error);
+
+  function submitMessage(body) {
+    sendMessage(body);
+    listRef.current?.scrollToNewest();
+  }
+
+  return (
+    <>
+      <TabLayout
+        query={query}
+        footer={
+          <Composer
+            draftName={`message:${collaborationId}`}
+            label={t('discussion.placeholder')}
+            submitLabel={t('discussion.send')}
+            submitIcon="send"
+            limits={LIMITS.MessageCreate.body}
+            onSubmit={submitMessage}
+            multiline
+          />
+        }
+      >
+        {() =>
+          rows.length > 0 || hasFailedItems ? (
+            <MessageList
+              ref={listRef}
+              query={query}
+              rows={rows}
+              trailing={
+                <View className={hasFailedItems ? 'gap-2 pl-11 pt-3' : ''}>
+                  <FailedItems items={queuedItems} />
+                </View>
+              }
+              onSelect={setSelectedMessage}
+            />
+          ) : (
+            <EmptyDiscussion />
+          )
+        }
+      </TabLayout>
+      <MessageActions
+        message={selectedMessage}
+        onClose={() => setSelectedMessage(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,127 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useTaskActions } from '../../../api/tasks';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Avatar } from '../../../components/display/Avatar';
+import { Icon } from '../../../components/display/Icon';
+import { Text } from '../../../components/display/Text';
+import { useToast } from '../../../components/feedback/ToastProvider';
+import { formatDueDate } from '../dueDates';
+import { PendingTag } from '../PendingTag';
+import { isOverdue } from './taskList';
+
+const STATE_STYLES = {
+  todo: { icon: 'circle-outline', color: 'muted', nextState: 'doing' },
+  doing: { icon: 'circle-slice-5', color: 'primary', nextState: 'done' },
+  done: { icon: 'check-circle', color: 'success', nextState: 'todo' },
+};
+
+function StateButton({ task }) {
+  const { t } = useTranslation('workspace');
+  const { updateTask } = useTaskActions();
+  const showToast = useToast();
+  const { icon, color, nextState } = STATE_STYLES[task.state];
+
+  // The row moves to another group, which may be collapsed or out of view.
+  function advanceState() {
+    updateTask(task, { state: nextState });
+    showToast(t('tasks.moved', { state: t(`tasks.states.${nextState}`) }), {
+      label: t('actions.undo'),
+      onPress: () => updateTask(task, { state: task.state }),
+    });
+  }
+
+  return (
+    <IconButton
+      icon={icon}
+      color={color}
+      label={t(`tasks.advance.${task.state}`, { title: task.title })}
+      onPress={advanceState}
+    />
+  );
+}
+
+function TaskDetails({ task }) {
+  const { t } = useTranslation('workspace');
+  const hasDueDate = task.dueDate !== null && task.state !== 'done';
+  // The avatar names the assignee when the due date takes this line.
+  const owner = task.assignee?.displayName ?? t('tasks.unassigned');
+  const context = task.collaboration?.title ?? (hasDueDate ? null : owner);
+  return (
+    <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
+      {hasDueDate && (
+        <Text variant="caption" color={isOverdue(task) ? 'error' : 'muted'}>
+          {formatDueDate(task.dueDate)}
+        </Text>
+      )}
+      {context !== null && (
+        <Text
+          variant="caption"
+          color="muted"
+          numberOfLines={1}
+          className="shrink"
+        >
+          {context}
+        </Text>
+      )}
+      {task.isPending && <PendingTag />}
+    </View>
+  );
+}
+
+/** `onPress` receives the task. A task with a `collaboration` shows that instead of its assignee. */
+export const TaskRow = memo(function TaskRow({ task, isReadOnly, onPress }) {
+  const { t } = useTranslation('workspace');
+  const { icon, color } = STATE_STYLES[task.state];
+  const Body = isReadOnly ? View : Pressable;
+  return (
+    <View className="flex-row items-center gap-1">
+      {isReadOnly ? (
+        <View className="w-11 items-center">
+          <Icon name={icon} size={24} color={color} />
+        </View>
+      ) : (
+        <StateButton task={task} />
+      )}
+      <Body
+        {...(!isReadOnly && { role: 'button', onPress: () => onPress(task) })}
+        className={`flex-1 flex-row items-center gap-3 pb-2 pt-3 ${isReadOnly ? '' : 'active:opacity-60'}`}
+      >
+        <View className="flex-1">
+          <Text
+            variant="bodyMedium"
+            color={task.state === 'done' ? 'muted' : 'text'}
+          >
+            {task.title}
+          </Text>
+          <TaskDetails task={task} />
+        </View>
+        {task.assignee && !task.collaboration && (
+          <View
+            role="img"
+            aria-label={t('tasks.assignedTo', {
+              name: task.assignee.displayName,
+            })}
+          >
+            <Avatar member={task.assignee} size={28} />
+          </View>
+        )}
+      </Body>
+    </View>
+  );
+});
+
+/** One slice of a card of rows, for a virtualized list. */
+export function TaskRowFrame({ isFirst, isLast, children }) {
+  return (
+    <View
+      className={`border-x border-border bg-surface pl-1.5 pr-4 ${
+        isFirst ? 'rounded-t-card border-t' : ''
+      } ${isLast ? 'rounded-b-card border-b' : ''}`}
+    >
+      {!isFirst && <View className="ml-2.5 h-px bg-border" />}
+      {children}
+    </View>
+  );
+}

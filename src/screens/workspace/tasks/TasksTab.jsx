@@ -1,0 +1,159 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, SectionList, View } from 'react-native';
+import { useTaskActions, useTasks } from '../../../api/tasks';
+import { useTeam } from '../../../api/workspace';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { LIMITS } from '../../../constants/api';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import { useQueuedItems } from '../../../hooks/useQueuedItems';
+import { isTaskItem } from '../../../store/offlineQueue';
+import { toggleItem } from '../../../utils/arrays';
+import { Composer } from '../Composer';
+import { FailedItems } from '../FailedItems';
+import { TabLayout, tabStyles } from '../TabLayout';
+import { useWorkspace } from '../WorkspaceContext';
+import { applyQueuedItems, groupTasks, TASK_FILTERS } from './taskList';
+import { TaskGroupHeader, TaskListHeader } from './TaskListHeader';
+import { TaskRow, TaskRowFrame } from './TaskRow';
+import { TaskSheet } from './TaskSheet';
+
+function EmptyTasks({ hasTasks, filter, onClearFilter }) {
+  const { t } = useTranslation('workspace');
+  const { isReadOnly } = useWorkspace();
+  return hasTasks ? (
+    <EmptyState
+      icon="check-all"
+      tone="success"
+      title={t(`tasks.noResults.${filter}`)}
+      action={{
+        label: t('actions.clearFilters'),
+        variant: 'secondary',
+        onPress: onClearFilter,
+      }}
+    />
+  ) : (
+    <EmptyState
+      icon="format-list-checks"
+      title={t(isReadOnly ? 'tasks.none' : 'tasks.emptyTitle')}
+      message={!isReadOnly && t('tasks.emptyMessage')}
+    />
+  );
+}
+
+export function TasksTab() {
+  const { t } = useTranslation('workspace');
+  const { collaborationId, memberId, isReadOnly } = useWorkspace();
+  const query = useTasks(collaborationId);
+  const team = useTeam(collaborationId).data;
+  const queuedItems = useQueuedItems(isTaskItem, collaborationId);
+  const refreshProps = usePullToRefresh(query.refetch);
+  const { createTask } = useTaskActions();
+  const [filter, setFilter] = useState('everyone');
+  const [collapsedStates, setCollapsedStates] = useState(
+    isReadOnly ? [] : ['done'],
+  );
+  const [editedTask, setEditedTask] = useState(null);
+
+  const tasks = useMemo(
+    () => applyQueuedItems(query.data ?? [], queuedItems, team),
+    [query.data, queuedItems, team],
+  );
+  const sections = groupTasks(
+    tasks.filter(task => TASK_FILTERS[filter](task, memberId)),
+    collapsedStates,
+  );
+
+  /** Neither the filter nor a collapsed group may hide the new task. */
+  function addTask(title) {
+    const isMine = filter === 'mine';
+    createTask(collaborationId, {
+      title,
+      assigneeId: isMine ? memberId : null,
+    });
+    setFilter(isMine ? 'mine' : 'everyone');
+    setCollapsedStates(collapsedStates.filter(state => state !== 'todo'));
+  }
+
+  const renderList = () => (
+    <SectionList
+      sections={sections}
+      keyExtractor={task => task.clientId}
+      renderSectionHeader={({ section }) => (
+        <TaskGroupHeader
+          section={section}
+          onPress={() =>
+            setCollapsedStates(toggleItem(collapsedStates, section.key))
+          }
+        />
+      )}
+      renderItem={({ item, index, section }) => (
+        <TaskRowFrame
+          isFirst={index === 0}
+          isLast={index === section.taskCount - 1}
+        >
+          <TaskRow
+            task={item}
+            isReadOnly={isReadOnly}
+            onPress={setEditedTask}
+          />
+        </TaskRowFrame>
+      )}
+      ListHeaderComponent={
+        <View className="gap-3">
+          <FailedItems items={queuedItems} />
+          {tasks.length > 0 && (
+            <TaskListHeader
+              tasks={tasks}
+              filter={filter}
+              onFilterChange={setFilter}
+            />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyTasks
+          hasTasks={tasks.length > 0}
+          filter={filter}
+          onClearFilter={() => setFilter('everyone')}
+        />
+      }
+      refreshControl={<RefreshControl {...refreshProps} />}
+      initialNumToRender={16}
+      stickySectionHeadersEnabled={false}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      style={tabStyles.list}
+      contentContainerStyle={tabStyles.content}
+    />
+  );
+
+  return (
+    <>
+      <TabLayout
+        query={query}
+        footer={
+          <Composer
+            draftName={`task:${collaborationId}`}
+            label={t('tasks.placeholder')}
+            submitLabel={t('tasks.add')}
+            submitIcon="plus"
+            limits={LIMITS.TaskCreate.title}
+            onSubmit={addTask}
+            enterKeyHint="done"
+            submitBehavior="submit"
+          />
+        }
+      >
+        {renderList}
+      </TabLayout>
+      {editedTask && (
+        <TaskSheet
+          task={editedTask}
+          team={team}
+          onClose={() => setEditedTask(null)}
+        />
+      )}
+    </>
+  );
+}
