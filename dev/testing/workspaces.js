@@ -87,3 +87,11 @@ export function buildMilestone({ title, ...overrides }) {
     ...overrides,
   };
 }
+
+/** The server state of a workspace that the signed-in member owns. */
+export function buildOwnedState(workspaceOverrides) {
+  return {
+    workspace: buildWorkspace({ ownerId: 'maya', ...workspaceOverrides }),
+    team: buildTeam('maya'),
+  };
+}

@@ -45,7 +45,8 @@ export function buildMessageRows(messages, firstUnread) {
       isFirstOfDay ||
       isFirstUnread ||
       previous.authorId !== message.authorId ||
-      Date.parse(message.sentAt) - Date.parse(previous.sentAt) > GROUP_INTERVAL_MS;
+      Date.parse(message.sentAt) - Date.parse(previous.sentAt) >
+        GROUP_INTERVAL_MS;
     return { message, isFirstOfDay, isFirstUnread, isFirstOfGroup };
   });
 }

@@ -37,7 +37,10 @@ export function MyTasksScreen({ navigation }) {
 
   return (
     <Screen>
-      <ScreenHeader title={t('myTasks.title')} subtitle={t('myTasks.subtitle')} />
+      <ScreenHeader
+        title={t('myTasks.title')}
+        subtitle={t('myTasks.subtitle')}
+      />
       <QueryList
         query={query}
         data={selectOpenTasks(
