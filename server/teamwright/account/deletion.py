@@ -1,16 +1,14 @@
 """Deletes an account. The member's row stays, so that past content names "Former member"."""
 
-from sqlalchemy import delete, or_, select
+from sqlalchemy import delete, select
 
-from teamwright.account.text_erasure import erase_written_text, lock_erased_threads
+from teamwright.account.text_erasure import erase_written_text
 from teamwright.applications.closing import withdraw_member_applications
 from teamwright.applications.models import Invitation
 from teamwright.auth.models import Challenge
-from teamwright.collaborations.models import (
-    ACTIVE_STATUSES,
-    Collaboration,
-    CollaborationStatus,
-)
+from teamwright.billing.models import Subscription
+from teamwright.billing.subscriptions import lock_subscriptions
+from teamwright.collaborations.models import ACTIVE_STATUSES, Collaboration, CollaborationStatus
 from teamwright.context import Transaction
 from teamwright.database import get_current_time
 from teamwright.discover.models import Dismissal, SavedCollaboration
@@ -38,9 +36,10 @@ PERSONAL_ROW_COLUMNS = (
     Notification.member_id,
     PrivacySetting.member_id,
     ReadMarker.member_id,
-    # A report on the member holds a copy of their profile.
+    # A report on the member copies their profile. Reports on their posts stay, as evidence.
     Report.target_id,
     SavedCollaboration.member_id,
+    Subscription.member_id,
 )
 
 
@@ -52,10 +51,7 @@ async def lock_active_collaborations(db: Transaction, member: Member) -> list[Co
             Collaboration.id.in_(
                 select(TEAM.c.collaboration_id).where(TEAM.c.member_id == member.id)
             ),
-            or_(
-                Collaboration.status.in_(ACTIVE_STATUSES),
-                Collaboration.status == CollaborationStatus.DRAFT,
-            ),
+            Collaboration.status.in_([CollaborationStatus.DRAFT, *ACTIVE_STATUSES]),
         )
         .order_by(Collaboration.id)
         .with_for_update(key_share=True)
@@ -99,14 +95,13 @@ def clear_profile(member: Member) -> None:
 
 async def delete_account(db: Transaction, member: Member, *, erase_text: bool) -> None:
     """Upvotes and endorsements that the member gave stay, so no other score changes."""
+    await lock_subscriptions(db)
     await lock_active_collaborations(db, member)
     if erase_text:
-        await lock_erased_threads(db, member)
+        await erase_written_text(db, member)
     await lock_members(db, [member.id])
 
     await end_participation(db, member)
-    if erase_text:
-        await erase_written_text(db, member)
     await delete_personal_rows(db, member)
     await revoke_sessions(db, Session.member_id == member.id)
     clear_profile(member)

@@ -12,6 +12,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from teamwright.applications.models import Application, Invitation
+from teamwright.billing.models import Subscription
 from teamwright.collaborations.models import Collaboration, Membership, Milestone, Role
 from teamwright.community.models import Answer, Thread, Upvote
 from teamwright.context import Transaction
@@ -38,7 +39,7 @@ EXPORTS_PER_MEMBER = RateLimit(
     "export", 10, timedelta(hours=1), "You've exported your data often. Try again in an hour."
 )
 # Matching and search keys, which repeat other columns.
-DERIVED_COLUMNS = {"city_key", "skill_ids", "tag_ids", "topic_ids"}
+DERIVED_COLUMNS = {"city_key", "search_vector", "skill_ids", "tag_ids", "topic_ids"}
 
 
 class Section(NamedTuple):
@@ -51,6 +52,7 @@ class Section(NamedTuple):
 
 SECTIONS = {
     "sessions": Section(Session.member_id),
+    "subscriptions": Section(Subscription.member_id),
     "blocks": Section(Block.blocker_id),
     "collaborations": Section(Collaboration.owner_id),
     "memberships": Section(Membership.member_id),

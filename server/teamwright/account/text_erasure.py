@@ -3,44 +3,18 @@
 Collaboration titles and role names stay too: they are the teammates' track record.
 """
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, update
 
 from teamwright.applications.models import Application
 from teamwright.collaborations.models import Collaboration, Membership
-from teamwright.community.models import Answer, Thread
+from teamwright.community.erasure import erase_member_posts
 from teamwright.context import Transaction
 from teamwright.database import get_current_time
 from teamwright.members.models import Member
 from teamwright.notifications.models import Notification, NotificationKind
 from teamwright.workspace.models import Message, Task
 
-ERASED_TEXT = "Erased by its author"
-
-
-async def lock_erased_threads(db: Transaction, member: Member) -> None:
-    answered_ids = select(Answer.thread_id).where(Answer.author_id == member.id)
-    started_ids = select(Thread.id).where(Thread.author_id == member.id)
-    await db.execute(
-        select(Thread.id)
-        .where(Thread.id.in_(answered_ids.union(started_ids)))
-        .order_by(Thread.id)
-        .with_for_update(key_share=True)
-    )
-
-
-async def erase_posts(db: Transaction, member: Member) -> None:
-    thread_ids = await db.scalars(
-        update(Thread)
-        .where(Thread.author_id == member.id)
-        .values(title=ERASED_TEXT, body=ERASED_TEXT, tags=[], tag_ids=[])
-        .returning(Thread.id)
-    )
-    await db.execute(
-        update(Notification)
-        .where(Notification.subject_id.in_(thread_ids.all()))
-        .values(subject_title=ERASED_TEXT)
-    )
-    await db.execute(update(Answer).where(Answer.author_id == member.id).values(body=ERASED_TEXT))
+ERASED_TEXT = "Deleted by its author"
 
 
 async def erase_workspace_text(db: Transaction, member: Member) -> None:
@@ -83,6 +57,7 @@ async def erase_collaboration_text(db: Transaction, member: Member) -> None:
 
 
 async def erase_written_text(db: Transaction, member: Member) -> None:
-    await erase_posts(db, member)
+    """This locks threads, so call it before `lock_members`."""
+    await erase_member_posts(db, member.id)
     await erase_workspace_text(db, member)
     await erase_collaboration_text(db, member)
