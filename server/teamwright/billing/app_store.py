@@ -1,7 +1,7 @@
 """Verifies subscriptions with the App Store Server API."""
 
 import re
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from datetime import timedelta
 from typing import Annotated, Any
 
@@ -90,7 +90,7 @@ class AppStoreVerifier:
     sandbox_url: str
     issuer_id: str
     key_id: str
-    private_key: str = field(repr=False)
+    private_key: jwt.Key
 
     async def verify_receipt(self, receipt: str) -> StoreSubscription:
         try:
@@ -139,4 +139,4 @@ class AppStoreVerifier:
             "iat": now,
             "exp": now + TOKEN_LIFETIME,
         }
-        return jwt.encode(claims, self.private_key, "ES256", headers={"kid": self.key_id})
+        return jwt.encode(claims, self.private_key, headers={"kid": self.key_id})

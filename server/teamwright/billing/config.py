@@ -3,7 +3,7 @@
 from typing import Self
 
 import httpx
-from cryptography.hazmat.primitives.serialization import load_pem_private_key
+import jwt
 from pydantic import FilePath, model_validator
 
 from teamwright.billing.app_store import AppStoreVerifier
@@ -34,27 +34,19 @@ class StoreSettings(EnvironmentSettings):
         return self
 
 
-def check_private_key(pem: str) -> None:
-    """Raise at start-up, rather than after a member has paid."""
-    load_pem_private_key(pem.encode(), password=None)
-
-
 def create_receipt_verifiers(settings: StoreSettings) -> dict[Store, ReceiptVerifier]:
     client = httpx.AsyncClient(timeout=REQUEST_TIMEOUT_SECONDS)
     verifiers: dict[Store, ReceiptVerifier] = {}
     if settings.app_store_key_file:
-        private_key = settings.app_store_key_file.read_text()
-        check_private_key(private_key)
         verifiers[Store.APP_STORE] = AppStoreVerifier(
             client=client,
             production_url=APP_STORE_URL,
             sandbox_url=APP_STORE_SANDBOX_URL,
             issuer_id=settings.app_store_issuer_id,
             key_id=settings.app_store_key_id,
-            private_key=private_key,
+            private_key=jwt.Key.load(settings.app_store_key_file.read_text(), "ES256"),
         )
     if settings.google_play_key_file:
         account = ServiceAccount.model_validate_json(settings.google_play_key_file.read_bytes())
-        check_private_key(account.private_key.get_secret_value())
         verifiers[Store.GOOGLE_PLAY] = GooglePlayVerifier(client, GOOGLE_PLAY_URL, account)
     return verifiers

@@ -93,6 +93,7 @@ class GooglePlayVerifier:
         self.client = client
         self.purchases_url = f"{api_url}/androidpublisher/v3/applications/{APP_ID}/purchases"
         self.account = account
+        self.private_key = jwt.Key.load(account.private_key.get_secret_value(), "RS256")
         self.access_token = ""
         self.access_token_expires_at = get_current_time()
 
@@ -127,7 +128,7 @@ class GooglePlayVerifier:
             "iat": now,
             "exp": now + ASSERTION_LIFETIME,
         }
-        assertion = jwt.encode(claims, self.account.private_key.get_secret_value(), "RS256")
+        assertion = jwt.encode(claims, self.private_key)
         form = {"grant_type": GRANT_TYPE, "assertion": assertion}
         response = await send_request(self.client, "POST", self.account.token_uri, data=form)
         token = parse_body(response, TokenResponse)

@@ -80,6 +80,9 @@ async def redeem_receipt(db: Transaction, member: Member, body: ReceiptSubmissio
     if reported.state is SubscriptionState.INACTIVE or (stored and stored.is_replaced):
         raise ConflictError("subscription_inactive", "This subscription isn't active any more.")
     await save_subscription(db, body.store, reported, owner_id=member.id, requested_at=requested_at)
+    # A concurrent request for the same receipt may be the one that changed the plan.
+    await db.flush()
+    await db.refresh(member)
 
 
 def describe_subscription(subscription: Subscription) -> SubscriptionDetail:

@@ -1,5 +1,6 @@
 import json
 
+import jwt
 import pytest
 from pydantic import ValidationError
 
@@ -58,7 +59,7 @@ def test_unusable_key_stops_the_server(tmp_path):
         app_store_issuer_id="issuer", app_store_key_id="key", app_store_key_file=key_file
     )
 
-    with pytest.raises(ValueError, match="PEM"):
+    with pytest.raises(jwt.InvalidKeyError):
         create_receipt_verifiers(settings)
 
 

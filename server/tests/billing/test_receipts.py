@@ -68,7 +68,9 @@ async def test_purchase_unknown_to_the_store_is_refused(store, member):
     assert response.json()["message"] == "The store doesn't recognise this purchase."
 
 
-@pytest.mark.parametrize("receipt", ["not a receipt", "..", "a/b?c", "e30.e30.é", "x" * 20_000])
+@pytest.mark.parametrize(
+    "receipt", ["not a receipt", "..", "a/b?c", "e30.e30.é", pytest.param("x" * 20_000, id="long")]
+)
 async def test_malformed_receipt_is_refused_without_a_store_request(store, member, receipt):
     response = await store.submit_receipt(member, receipt)
 

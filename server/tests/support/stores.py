@@ -20,6 +20,9 @@ APP_ID = "app.teamwright"
 PERIOD = timedelta(days=10)
 EC_KEY = ec.generate_private_key(ec.SECP256R1())
 RSA_KEY = rsa.generate_private_key(65537, 2048)
+EC_SIGNING_KEY = jwt.Key.load(EC_KEY, "ES256")
+EC_PUBLIC_KEY = jwt.Key.load(EC_KEY.public_key(), "ES256")
+RSA_PUBLIC_KEY = jwt.Key.load(RSA_KEY.public_key(), "RS256")
 # Tests move the server's clock, and PyJWT reads the real one.
 JWT_OPTIONS = {"verify_iat": False, "require": ["iat", "exp"]}
 identifiers = count(2_000_000_000_000_001)
@@ -88,7 +91,9 @@ class LocalStore:
         self.interceptor = lambda _request: asyncio.Event().wait()
 
     def submit_receipt(self, member, receipt):
-        return member.client.post("/billing/receipts", json={"store": self.name, "receipt": receipt})
+        return member.client.post(
+            "/billing/receipts", json={"store": self.name, "receipt": receipt}
+        )
 
     def submit_purchase(self, member, purchase):
         return self.submit_receipt(member, self.create_receipt(purchase))
@@ -114,7 +119,7 @@ class LocalAppStore(LocalStore):
             sandbox_url=f"{url}/sandbox",
             issuer_id="issuer",
             key_id="key",
-            private_key=export_key(EC_KEY),
+            private_key=EC_SIGNING_KEY,
         )
 
     def create_receipt(self, purchase):
@@ -131,12 +136,12 @@ class LocalAppStore(LocalStore):
             transaction["appAccountToken"] = str(purchase.member_id)
         if purchase.status == "revoked":
             transaction["revocationDate"] = convert_to_milliseconds(get_current_time())
-        return jwt.encode(transaction, EC_KEY, "ES256")
+        return jwt.encode(transaction, EC_SIGNING_KEY)
 
     async def get_statuses(self, request):
         token = request.headers["Authorization"].removeprefix("Bearer ")
         claims = jwt.decode(
-            token, EC_KEY.public_key(), ["ES256"], JWT_OPTIONS, audience="appstoreconnect-v1"
+            token, EC_PUBLIC_KEY, ["ES256"], JWT_OPTIONS, audience="appstoreconnect-v1"
         )
         key_id = jwt.get_unverified_header(token)["kid"]
         if (claims["iss"], claims["bid"], key_id) != ("issuer", APP_ID, "key"):
@@ -156,7 +161,7 @@ class LocalAppStore(LocalStore):
             "originalTransactionId": purchase.id,
             "status": self.STATUSES[purchase.status],
             "signedTransactionInfo": self.create_receipt(purchase),
-            "signedRenewalInfo": jwt.encode(renewal, EC_KEY, "ES256"),
+            "signedRenewalInfo": jwt.encode(renewal, EC_SIGNING_KEY),
         }
         group = {"subscriptionGroupIdentifier": "1", "lastTransactions": [item]}
         return web.json_response({"bundleId": purchase.app_id, "data": [group]})
@@ -178,12 +183,15 @@ class LocalGooglePlay(LocalStore):
         self.app.router.add_post("/token", self.create_access_token)
         self.app.router.add_get(prefix + "/subscriptionsv2/tokens/{id}", self.get_subscription)
         self.app.router.add_post(
-            prefix + "/subscriptions/{product_id}/tokens/{id}:acknowledge", self.acknowledge_purchase
+            prefix + "/subscriptions/{product_id}/tokens/{id}:acknowledge",
+            self.acknowledge_purchase,
         )
 
     def create_verifier(self, client, url):
         account = ServiceAccount(
-            client_email="api@example.com", private_key=export_key(RSA_KEY), token_uri=f"{url}/token"
+            client_email="api@example.com",
+            private_key=export_key(RSA_KEY),
+            token_uri=f"{url}/token",
         )
         return GooglePlayVerifier(client, url, account)
 
@@ -193,7 +201,7 @@ class LocalGooglePlay(LocalStore):
     async def create_access_token(self, request):
         form = await request.post()
         claims = jwt.decode(
-            form["assertion"], RSA_KEY.public_key(), ["RS256"], JWT_OPTIONS, audience=str(request.url)
+            form["assertion"], RSA_PUBLIC_KEY, ["RS256"], JWT_OPTIONS, audience=str(request.url)
         )
         if (form["grant_type"], claims["iss"], claims["scope"]) != (
             "urn:ietf:params:oauth:grant-type:jwt-bearer",
@@ -201,7 +209,9 @@ class LocalGooglePlay(LocalStore):
             "https://www.googleapis.com/auth/androidpublisher",
         ):
             return web.json_response({"error": "invalid_grant"}, status=400)
-        return web.json_response({"access_token": "abc", "expires_in": 3599, "token_type": "Bearer"})
+        return web.json_response(
+            {"access_token": "abc", "expires_in": 3599, "token_type": "Bearer"}
+        )
 
     def require_purchase(self, request):
         if request.headers["Authorization"] != "Bearer abc":
