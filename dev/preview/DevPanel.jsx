@@ -2,6 +2,7 @@ import axios from 'axios';
 import { useEffect, useState } from 'react';
 import { startSession } from '../../src/store/session';
 import { createStore } from '../../src/store/createStore';
+import { FakeStorePanel } from './FakeStorePanel';
 
 const POLL_INTERVAL_MS = 1500;
 
@@ -58,6 +59,7 @@ export function DevPanel({ apiUrl }) {
     <details open={isOpen} onToggle={event => setIsOpen(event.target.open)}>
       <summary>Dev tools</summary>
       {isOpen && <LatestMail apiUrl={apiUrl} />}
+      {isOpen && <FakeStorePanel />}
       {isOpen && <DemoMembers apiUrl={apiUrl} />}
     </details>
   );
