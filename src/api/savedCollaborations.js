@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { client } from './client';
+import { DISCOVER_KEY } from './discover';
 
 /** `mutate(isSaved)` saves or unsaves the collaboration. Detail shows the change at once. */
 export function useSetSaved(collaborationId) {
@@ -24,9 +25,7 @@ export function useSetSaved(collaborationId) {
     },
     onError: (_error, isSaved) => updateDetail(!isSaved),
     onSuccess: () => {
-      queryClient.invalidateQueries({
-        queryKey: ['collaborations', 'discover'],
-      });
+      queryClient.invalidateQueries({ queryKey: DISCOVER_KEY });
     },
   });
 }

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends
 
 from teamwright.context import Database
-from teamwright.discover import advice, marks, service
+from teamwright.discover import advice, marks, service, sharing
 from teamwright.discover.filters import ListingFilters, parse_filters
 from teamwright.discover.models import Dismissal, SavedCollaboration
 from teamwright.discover.schemas import CollaborationCard, MatchAdvice, Recommendation
@@ -12,6 +12,7 @@ from teamwright.members.dependencies import CurrentMember
 from teamwright.pagination import Page, Paging
 
 router = APIRouter(tags=["discover"])
+router.include_router(sharing.router)
 
 
 @router.get("/collaborations")

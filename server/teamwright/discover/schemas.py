@@ -1,4 +1,5 @@
 from datetime import datetime
+from uuid import UUID
 
 from teamwright.collaborations.matching import MatchReasons
 from teamwright.collaborations.schemas import CollaborationSummary, RoleSummary
@@ -30,8 +31,9 @@ class RecommendedCollaboration(CollaborationSummary):
 
 
 class Recommendation(Schema):
-    """`matchScore` and `matchReasons` describe the role, not the whole collaboration."""
+    """`id` is the collaboration's. `matchScore` and `matchReasons` describe only the role."""
 
+    id: UUID
     role: RoleSummary
     collaboration: RecommendedCollaboration
     match_score: int

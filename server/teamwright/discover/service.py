@@ -99,6 +99,7 @@ def build_recommendation(
 ) -> Recommendation:
     best_role = max(open_roles, key=lambda role: len(list_shared_tags(role.skills, viewer.skills)))
     return Recommendation(
+        id=fields.id,
         role=RoleSummary.model_validate(best_role),
         collaboration=RecommendedCollaboration.model_validate(fields),
         match_score=fields.match_score,

@@ -1,4 +1,5 @@
 import { DiscoverScreen } from '../../screens/discover/DiscoverScreen';
+import { RecommendationsScreen } from '../../screens/discover/RecommendationsScreen';
 
 export const DISCOVER_ROUTES = [
   {
@@ -6,5 +7,10 @@ export const DISCOVER_ROUTES = [
     component: DiscoverScreen,
     path: 'discover',
     tabIcons: { active: 'compass', inactive: 'compass-outline' },
+  },
+  {
+    name: 'Recommendations',
+    component: RecommendationsScreen,
+    path: 'recommendations',
   },
 ];

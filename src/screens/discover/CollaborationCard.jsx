@@ -9,6 +9,7 @@ import { Text } from '../../components/display/Text';
 import { Card } from '../../components/layout/Card';
 import { TYPE_STYLES } from '../../constants/collaborations';
 import { summarizeTerms } from './matchText';
+import { ReasonLine } from './ReasonLine';
 
 const MAX_SKILL_COUNT = 3;
 
@@ -44,22 +45,6 @@ function OtherReasons({ reasons }) {
     .filter(Boolean)
     .join(' · ');
   return text ? <ReasonLine text={text} /> : null;
-}
-
-export function ReasonLine({ text, numberOfLines = 2 }) {
-  return (
-    <View className="flex-row gap-1.5">
-      <Icon name="creation" size={16} color="primary" />
-      <Text
-        variant="tag"
-        color="primary"
-        numberOfLines={numberOfLines}
-        className="flex-1"
-      >
-        {text}
-      </Text>
-    </View>
-  );
 }
 
 function CardFooter({ collaboration: { owner, isPro, openSeats } }) {

@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { IconTile } from '../../components/display/IconTile';
+import { MemberByline } from '../../components/display/MemberRow';
+import { Text } from '../../components/display/Text';
+import { Card } from '../../components/layout/Card';
+import { TYPE_STYLES } from '../../constants/collaborations';
+import { summarizeRecommendation, summarizeTerms } from './matchText';
+import { ReasonLine } from './ReasonLine';
+import { useOpenCollaboration } from './useOpenCollaboration';
+
+function RoleButton({ recommendation, isCompact, children }) {
+  const { id, role, collaboration, matchReasons } = recommendation;
+  const openCollaboration = useOpenCollaboration();
+  const numberOfLines = isCompact ? 1 : 3;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => openCollaboration(id)}
+      className="-m-4 grow gap-1.5 p-4 active:opacity-60"
+    >
+      <View
+        className={`flex-row items-center gap-2.5 ${isCompact ? 'pr-5' : ''}`}
+      >
+        <IconTile {...TYPE_STYLES[collaboration.type]} />
+        <View className="flex-1">
+          <Text variant="bodyStrong" numberOfLines={numberOfLines}>
+            {role.name}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={numberOfLines}>
+            {collaboration.title}
+          </Text>
+        </View>
+      </View>
+      {children}
+      <ReasonLine
+        text={summarizeRecommendation(matchReasons)}
+        numberOfLines={numberOfLines}
+      />
+    </Pressable>
+  );
+}
+
+function useDismissLabel({ role, collaboration }) {
+  const { t } = useTranslation('discover');
+  return t('recommendations.dismissRole', {
+    role: role.name,
+    title: collaboration.title,
+  });
+}
+
+/** The compact form, for the row on Discover. */
+export function RecommendationTile({ recommendation, width, onDismiss }) {
+  const dismissLabel = useDismissLabel(recommendation);
+  return (
+    <Card className="" style={{ width }}>
+      <RoleButton recommendation={recommendation} isCompact />
+      <View className="absolute right-0 top-0">
+        <IconButton
+          icon="close"
+          size={18}
+          color="muted"
+          label={dismissLabel}
+          onPress={() => onDismiss(recommendation.id)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+export function RecommendationCard({ recommendation, onDismiss }) {
+  const { t } = useTranslation('discover');
+  const { id, role, collaboration } = recommendation;
+  const dismissLabel = useDismissLabel(recommendation);
+  const terms = [
+    summarizeTerms(collaboration),
+    role.hoursPerWeek &&
+      t('recommendations.hours', { count: role.hoursPerWeek }),
+    t('card.openSeats', { count: role.seats - role.filled }),
+  ];
+  return (
+    <Card>
+      <RoleButton recommendation={recommendation}>
+        <Text variant="caption" color="muted" className="mt-1">
+          {terms.filter(Boolean).join(' · ')}
+        </Text>
+      </RoleButton>
+      <View className="-mb-3 flex-row items-center justify-between gap-1 border-t border-border pt-0.5">
+        <MemberByline member={collaboration.owner} />
+        <View className="-mr-2">
+          <Button
+            variant="link"
+            label={t('recommendations.dismiss')}
+            accessibilityLabel={dismissLabel}
+            onPress={() => onDismiss(id)}
+          />
+        </View>
+      </View>
+    </Card>
+  );
+}
