@@ -1,21 +1,13 @@
-"""The web link to a collaboration."""
-
 from uuid import UUID
 
 from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
-from teamwright.config import Settings
+from teamwright.collaborations.sharing import SHARE_PATH
+from teamwright.collaborations.sharing import get_share_url as get_share_url
 from teamwright.pages import render_page
 
-SHARE_PATH = "/share/collaborations/{collaboration_id}"
-
 router = APIRouter()
-
-
-def get_share_url(settings: Settings, collaboration_id: UUID) -> str:
-    base_url = str(settings.public_url).removesuffix("/")
-    return base_url + SHARE_PATH.format(collaboration_id=collaboration_id)
 
 
 @router.get(SHARE_PATH, response_class=HTMLResponse)

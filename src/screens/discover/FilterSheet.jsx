@@ -1,4 +1,6 @@
-import { Form, useField, useForm } from 'react-final-form';
+import { createForm } from 'final-form';
+import { useState } from 'react';
+import { Form, useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCurrentMember } from '../../api/currentMember';
@@ -15,7 +17,6 @@ import { TYPE_STYLES } from '../../constants/collaborations';
 import { toggleItem } from '../../utils/arrays';
 import { collapseWhitespace } from '../../utils/text';
 import { NO_FILTERS } from './filters';
-import { useState } from 'react';
 
 const LOCATIONS = ['anywhere', 'remote', 'city'];
 const SKILL_LIMITS = { ...LIMITS.MemberUpdate.skills, minItems: 0 };
@@ -123,11 +124,12 @@ function AllFields() {
 export function FilterSheet({ section, filters, onApply, onClose }) {
   const { t } = useTranslation('discover');
   const defaultCity = useCurrentMember().city ?? '';
-  // The fields and the footer render in the sheet's portal, so they share a form created here.
+  const onSubmit = values => onApply(convertToFilters(values));
+  // The sheet's header and footer need the form, and both are outside the Form's context.
   const [form] = useState(() =>
     createForm({
       initialValues: convertToFormValues(filters, defaultCity),
-      onSubmit: values => onApply(convertToFilters(values)),
+      onSubmit,
     }),
   );
   const hasAllFields = section === 'all';
@@ -153,7 +155,7 @@ export function FilterSheet({ section, filters, onApply, onClose }) {
       footer={<Button label={t('filters.apply')} onPress={form.submit} />}
       onClose={onClose}
     >
-      <Form form={form} onSubmit={form.submit} subscription={{}}>
+      <Form form={form} onSubmit={onSubmit}>
         {() => (hasAllFields ? <AllFields /> : <ChoiceField name={section} />)}
       </Form>
     </Sheet>

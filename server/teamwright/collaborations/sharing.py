@@ -1,0 +1,11 @@
+from uuid import UUID
+
+from teamwright.config import Settings
+
+SHARE_PATH = "/share/collaborations/{collaboration_id}"
+
+
+def get_share_url(settings: Settings, collaboration_id: UUID) -> str:
+    """Return the web address of a page that opens the collaboration in the app."""
+    base_url = str(settings.public_url).removesuffix("/")
+    return base_url + SHARE_PATH.format(collaboration_id=collaboration_id)
