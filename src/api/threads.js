@@ -1,0 +1,154 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { client } from './client';
+import { createListOptions, createQueryOptions } from './queryOptions';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+const LISTS_KEY = ['threads', 'list'];
+const getThreadKey = threadId => ['threads', threadId, 'detail'];
+const getAnswersKey = threadId => ['threads', threadId, 'answers'];
+
+/** Only an answer has a `threadId`. */
+export function getPostType(post) {
+  return post.threadId ? 'answer' : 'thread';
+}
+
+function getPostPath(post) {
+  return `/${getPostType(post)}s/${post.id}`;
+}
+
+/**
+ * `query.data` holds `Schemas['ThreadSummary']` items. `total` is the first
+ * `Schemas['ThreadPage']`, which has the count.
+ */
+export function useThreads(filters) {
+  const options = createListOptions(
+    [...LISTS_KEY, filters],
+    '/threads',
+    filters,
+  );
+  const query = useInfiniteQuery(options);
+  const { data: total } = useInfiniteQuery({
+    ...options,
+    select: data => data.pages[0],
+  });
+  return { query, total };
+}
+
+export function usePopularThreadTags() {
+  return useQuery({
+    ...createQueryOptions(['threads', 'tags'], '/threads/tags'),
+    select: page => page.items.map(tag => tag.name),
+  });
+}
+
+/** `data` is a `Schemas['ThreadDetail']`. */
+export function useThread(threadId) {
+  return useQuery(
+    createQueryOptions(getThreadKey(threadId), `/threads/${threadId}`),
+  );
+}
+
+/** `data` holds `Schemas['AnswerDetail']` items. */
+export function useAnswers(threadId) {
+  return useInfiniteQuery(
+    createListOptions(getAnswersKey(threadId), `/threads/${threadId}/answers`),
+  );
+}
+
+function usePostMutation(mutationFn) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: () => {
+      queryClient.invalidateQueries({ queryKey: ['members'] });
+      queryClient.invalidateQueries({ queryKey: ['threads'] });
+    },
+  });
+}
+
+export function useCreateThread() {
+  return usePostMutation(
+    /** @param {Schemas['ThreadCreate']} content */
+    content => client.post('/threads', content),
+  );
+}
+
+export function useCreateAnswer(threadId) {
+  return usePostMutation(body =>
+    client.post(`/threads/${threadId}/answers`, { body }),
+  );
+}
+
+export function useUpdatePost(post) {
+  return usePostMutation(
+    /** @param {Schemas['ThreadUpdate'] | Schemas['AnswerInput']} changes */
+    changes => client.patch(getPostPath(post), changes),
+  );
+}
+
+export function useDeletePost(post) {
+  return usePostMutation(() => client.delete(getPostPath(post)));
+}
+
+export function useSetAccepted(answer) {
+  return usePostMutation(isAccepted =>
+    client.request({
+      method: isAccepted ? 'post' : 'delete',
+      url: `${getPostPath(answer)}/accept`,
+    }),
+  );
+}
+
+function replaceAnswer(data, answer) {
+  const pages = data.pages.map(page => ({
+    ...page,
+    items: page.items.map(item => (item.id === answer.id ? answer : item)),
+  }));
+  return { ...data, pages };
+}
+
+/** Replaces `post` in the cache. A refetch would reorder the answers under the member's finger. */
+function storePost(queryClient, post) {
+  if (post.threadId) {
+    queryClient.setQueryData(
+      getAnswersKey(post.threadId),
+      data => data && replaceAnswer(data, post),
+    );
+  } else {
+    queryClient.setQueryData(getThreadKey(post.id), post);
+  }
+}
+
+/**
+ * Returns the member's latest choice at once. The cache changes only on success,
+ * so a failure shows the earlier state again.
+ */
+export function useUpvote(post) {
+  const queryClient = useQueryClient();
+  const mutation = useMutation({
+    // Quick taps reach the server in order.
+    scope: { id: `upvote:${post.id}` },
+    mutationFn: isUpvoted =>
+      client.request({
+        method: isUpvoted ? 'put' : 'delete',
+        url: `${getPostPath(post)}/upvote`,
+      }),
+    onSuccess: updatedPost => {
+      storePost(queryClient, updatedPost);
+      queryClient.invalidateQueries({ queryKey: LISTS_KEY });
+      queryClient.invalidateQueries({ queryKey: ['members'] });
+    },
+  });
+  const isUpvoted = mutation.isPending ? mutation.variables : post.isUpvoted;
+  return {
+    isUpvoted,
+    upvotes: post.upvotes - Number(post.isUpvoted) + Number(isUpvoted),
+    toggleUpvote: () => mutation.mutateAsync(!isUpvoted),
+  };
+}

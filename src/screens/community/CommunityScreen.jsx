@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useThreads } from '../../api/threads';
+import { FloatingButton } from '../../components/controls/FloatingButton';
+import { SearchInput } from '../../components/controls/SearchInput';
+import { Text } from '../../components/display/Text';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { TabHeader } from '../../components/layout/Headers';
+import { QueryList } from '../../components/layout/QueryList';
+import { Screen } from '../../components/layout/Screen';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { ActivityButton } from '../activity/ActivityButton';
+import { ThreadCard } from './ThreadCard';
+import { KindFilter, SortMenu, TagFilter } from './ThreadFilters';
+
+const renderThread = ({ item }) => <ThreadCard thread={item} />;
+
+function ThreadCount({ total }) {
+  const { t } = useTranslation('community');
+  return (
+    <Text variant="caption" color="muted" aria-live="polite" className="grow">
+      {total &&
+        t(total.isCountCapped ? 'list.cappedCount' : 'list.count', {
+          count: total.totalCount,
+        })}
+    </Text>
+  );
+}
+
+function NoThreads({ isFiltered, onClearFilters, onStart }) {
+  const { t } = useTranslation('community');
+  return isFiltered ? (
+    <EmptyState
+      icon="magnify"
+      tone="neutral"
+      title={t('list.noResultsTitle')}
+      message={t('list.noResultsMessage')}
+      action={{
+        label: t('actions.clearFilters'),
+        variant: 'secondary',
+        onPress: onClearFilters,
+      }}
+    />
+  ) : (
+    <EmptyState
+      icon="forum-outline"
+      title={t('list.emptyTitle')}
+      message={t('list.emptyMessage')}
+      action={{ label: t('newThread'), icon: 'pencil', onPress: onStart }}
+    />
+  );
+}
+
+/** `kind` and `tag` are route params, so that a thread's tag can open a filtered list. */
+export function CommunityScreen({ navigation, route }) {
+  const { t } = useTranslation('community');
+  const { kind, tag } = route.params ?? {};
+  const [sort, setSort] = useState('newest');
+  const [searchText, setSearchText] = useState('');
+  const q = useDebouncedValue(searchText.trim()) || undefined;
+  const { query, total } = useThreads({ q, kind, tag, sort });
+  const isFiltered = Boolean(q || kind || tag);
+  const isCommunityEmpty = !isFiltered && query.data?.length === 0;
+
+  function clearFilters() {
+    setSearchText('');
+    navigation.setParams({ kind: undefined, tag: undefined });
+  }
+
+  const startThread = () => navigation.navigate('NewThread', { kind });
+
+  return (
+    <Screen>
+      <TabHeader title={t('tabs.Community')}>
+        <ActivityButton />
+      </TabHeader>
+      <View className="px-5 pb-2">
+        <SearchInput
+          placeholder={t('list.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <KindFilter
+        kind={kind}
+        onChange={value => navigation.setParams({ kind: value })}
+      />
+      <QueryList
+        // Each result starts at its top.
+        key={JSON.stringify([q, kind, tag, sort])}
+        query={query}
+        renderItem={renderThread}
+        header={
+          isCommunityEmpty ? null : (
+            <View className="-mb-3 -mt-1 flex-row items-center gap-4">
+              <ThreadCount total={total} />
+              <TagFilter
+                tag={tag}
+                onChange={value => navigation.setParams({ tag: value })}
+              />
+              <SortMenu sort={sort} onChange={setSort} />
+            </View>
+          )
+        }
+        empty={
+          <NoThreads
+            isFiltered={isFiltered}
+            onClearFilters={clearFilters}
+            onStart={startThread}
+          />
+        }
+      />
+      {!isCommunityEmpty && (
+        <FloatingButton
+          icon="pencil"
+          label={t('newThread')}
+          onPress={startThread}
+        />
+      )}
+    </Screen>
+  );
+}
