@@ -127,3 +127,12 @@ body {
     font-size: 13px;
   }
 }
+
+/* A multiline input grows with its text, as on the phone. */
+textarea {
+  field-sizing: content;
+}
+/* Focusing an input while the top tabs slide would scroll an `overflow: hidden` pager. */
+div:has(> div > div > div > [role='tablist']) {
+  overflow: clip;
+}
