@@ -19,12 +19,6 @@ async def handle_join(db: Transaction, sender: Sender, payload: CollaborationEve
     return payload
 
 
-async def handle_leave(db: Transaction, sender: Sender, payload: CollaborationEvent) -> Schema:
-    room = get_collaboration_room(payload.collaboration_id)
-    await db.context.socket_server.leave_room(sender.socket_id, room)
-    return payload
-
-
 async def handle_message_send(db: Transaction, sender: Sender, payload: MessageSend) -> Schema:
     return await send_message(db, sender.member, payload)
 
@@ -39,7 +33,6 @@ async def handle_task_delete(db: Transaction, sender: Sender, payload: TaskRefer
 
 def add_workspace_handlers(context: AppContext) -> None:
     add_event_handler(context, "workspace:join", CollaborationEvent, handle_join)
-    add_event_handler(context, "workspace:leave", CollaborationEvent, handle_leave)
     add_event_handler(context, "message:send", MessageSend, handle_message_send)
     add_event_handler(context, "task:upsert", TaskUpsert, handle_task_upsert)
     add_event_handler(context, "task:delete", TaskReference, handle_task_delete)

@@ -52,7 +52,7 @@ class SocketClient:
 
     async def drain_events(self):
         """Wait for everything that this socket's worker has already sent to it."""
-        await self.socket.call("workspace:leave", {"collaborationId": str(uuid4())})
+        await self.socket.call("unknown-event", timeout=TIMEOUT_SECONDS)
 
     def list_bodies(self):
         return [message["body"] for message in self.events["message:new"]]
