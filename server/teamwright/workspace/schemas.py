@@ -13,7 +13,7 @@ from teamwright.workspace.models import TaskState
 
 ClientId = Annotated[str, Field(min_length=1, max_length=64, pattern=r"^[A-Za-z0-9_.:-]+$")]
 TaskTitle = Annotated[str, Field(min_length=1, max_length=200), SingleLine]
-MilestoneTitle = Annotated[str, Field(min_length=1, max_length=100), SingleLine]
+MilestoneTitle = Annotated[str, Field(min_length=1, max_length=120), SingleLine]
 
 
 class TaskUpdate(Schema):
