@@ -1,0 +1,149 @@
+const { API_URL } = require('../support/addresses');
+const { signInDemoMember } = require('../support/api');
+const { test } = require('../support/fixtures');
+const { getField, pressButton } = require('../support/locators');
+const {
+  addTask,
+  openTab,
+  sendMessage,
+  startTeam,
+} = require('../support/workspace');
+const { captureScreen } = require('./capture');
+
+const TABS = ['Tasks', 'Milestones', 'Discussion', 'Members'];
+
+const repeatText = (text, length) => text.repeat(length).slice(0, length);
+
+async function captureTabs(page, suffix) {
+  for (const tab of TABS) {
+    await openTab(page, tab);
+    await captureScreen(page, `workspace-${tab.toLowerCase()}${suffix}`);
+  }
+}
+
+async function openDemoWorkspace(openApp, relation, title) {
+  const maya = await signInDemoMember('maya');
+  const { items } = await maya.api.get(
+    `/members/me/collaborations?relation=${relation}`,
+  );
+  const { id } = items.find(item => item.title === title);
+  const page = await openApp(maya, `/collaborations/${id}/workspace`);
+  await page.getByText(/ of \d+ done/).waitFor();
+  return page;
+}
+
+test.describe('with demo data', () => {
+  test.use({ hasDemoData: true });
+
+  test('a busy workspace, online and offline', async ({ openApp }) => {
+    const page = await openDemoWorkspace(openApp, 'owned', 'Urban heat study');
+    await captureTabs(page, '');
+
+    await page.context().setOffline(true);
+    await openTab(page, 'Tasks');
+    await addTask(page, 'Print the site map');
+    await captureScreen(page, 'workspace-tasks-offline');
+    await openTab(page, 'Discussion');
+    await sendMessage(page, 'Reading it on the train now.');
+    await captureScreen(page, 'workspace-discussion-offline');
+  });
+
+  test('sheets', async ({ openApp }) => {
+    const page = await openDemoWorkspace(openApp, 'owned', 'Urban heat study');
+    const captureSheet = async name => {
+      await captureScreen(page, `workspace-${name}`);
+      await page.mouse.click(200, 20);
+      await page.getByRole('dialog').waitFor({ state: 'hidden' });
+    };
+
+    await page.getByRole('button', { name: /^Calibrate the rooftop/ }).click();
+    await captureSheet('task-sheet');
+    await pressButton(page, 'Workspace options');
+    await captureSheet('menu');
+    await openTab(page, 'Milestones');
+    await pressButton(page, 'Add milestone');
+    await pressButton(page, 'Save');
+    await captureSheet('milestone-sheet');
+    await openTab(page, 'Discussion');
+    await page.getByText('Thursday works for me.').click();
+    await captureSheet('message-options');
+    await openTab(page, 'Members');
+    await pressButton(page, 'Edit the responsibilities of Jun Watanabe');
+    await captureSheet('responsibilities-sheet');
+  });
+
+  test('my tasks', async ({ openApp }) => {
+    const page = await openApp(await signInDemoMember('maya'), '/tasks');
+    await page.getByText('Draft the resident survey').waitFor();
+    await captureScreen(page, 'my-tasks');
+  });
+});
+
+test('empty, failed and read-only', async ({ openApp }) => {
+  const { owner, member, apiPath, link } = await startTeam();
+  const page = await openApp(member, link);
+  await page.getByText('No tasks yet').waitFor();
+  await captureTabs(page, '-empty');
+
+  await page.context().setOffline(true);
+  await openTab(page, 'Discussion');
+  await sendMessage(page, 'One last thought before we wrap up.');
+  await openTab(page, 'Tasks');
+  await addTask(page, 'Send the final invoice');
+  await owner.api.post(`${apiPath}/complete`);
+  await page.context().setOffline(false);
+  await pressButton(page, 'Later');
+  await captureScreen(page, 'workspace-tasks-failed');
+  await openTab(page, 'Discussion');
+  await captureScreen(page, 'workspace-discussion-failed');
+});
+
+test('longest text', async ({ openApp }) => {
+  const { owner, member, apiPath, link } = await startTeam(
+    { title: repeatText('Neighbourhood resilience ', 100) },
+    { displayName: repeatText('Wolfeschlegelsteinhausen ', 60) },
+  );
+  await owner.api.post(`${apiPath}/tasks`, {
+    clientId: 'task',
+    title: repeatText('Reconcile the measurements ', 200),
+    assigneeId: member.id,
+    dueDate: '2020-01-01',
+  });
+  await owner.api.post(`${apiPath}/milestones`, {
+    title: repeatText('Everything is delivered ', 100),
+    dueDate: '2040-11-28',
+  });
+  await member.api.post(`${apiPath}/messages`, {
+    clientId: 'message',
+    body: `https://example.com/${repeatText('0123456789', 180)}`,
+  });
+  const page = await openApp(owner, `${link}?tab=discussion`);
+  await getField(page, 'Message the team').fill(repeatText('Too long ', 2010));
+  await captureTabs(page, '-longest');
+});
+
+test('loading, error, not found and no tasks', async ({ openApp }) => {
+  const { member, link } = await startTeam();
+  const page = await openApp(member, '/tasks');
+  await page.getByText("You're all caught up").waitFor();
+  await captureScreen(page, 'my-tasks-empty');
+
+  const openWithResponse = async handleRoute => {
+    await page.route(API_URL + link, handleRoute);
+    await page.goto(link);
+    await page.addStyleTag({ content: '#dev-panel { display: none; }' });
+  };
+  await openWithResponse(() => {});
+  await page.getByRole('heading', { name: 'Workspace' }).waitFor();
+  await captureScreen(page, 'workspace-loading');
+
+  await openWithResponse(route => route.fulfill({ status: 500 }));
+  await page.getByText("That didn't load").waitFor();
+  await captureScreen(page, 'workspace-error');
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await member.api.post(link.replace('workspace', 'leave'));
+  await pressButton(page, 'Retry');
+  await page.getByText('Nothing here').waitFor();
+  await captureScreen(page, 'workspace-not-found');
+});

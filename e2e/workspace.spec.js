@@ -1,0 +1,172 @@
+const { API_URL } = require('./support/addresses');
+const { expect, test } = require('./support/fixtures');
+const { getField, pressButton } = require('./support/locators');
+const {
+  addTask,
+  openTab,
+  sendMessage,
+  startTeam,
+} = require('./support/workspace');
+
+const READ_ONLY_NOTICE = 'Completed. This workspace is read-only.';
+
+const getPendingTag = page => page.getByText('pending', { exact: true });
+
+async function openTasks(openApp, member, link) {
+  const page = await openApp(member, link);
+  await expect(page.getByText('No tasks yet')).toBeVisible();
+  return page;
+}
+
+async function openDiscussion(openApp, member, link) {
+  const page = await openApp(member, `${link}?tab=discussion`);
+  await expect(page.getByText('Say hello')).toBeVisible();
+  return page;
+}
+
+test("check 7: a task added offline is pending, then appears on the other member's device", async ({
+  openApp,
+}) => {
+  const { owner, member, link } = await startTeam();
+  const ownerPage = await openTasks(openApp, owner, link);
+  const memberPage = await openTasks(openApp, member, link);
+
+  await memberPage.context().setOffline(true);
+  await addTask(memberPage, 'Book the room');
+  await expect(getPendingTag(memberPage)).toBeVisible();
+  await expect(ownerPage.getByText('Book the room')).toBeHidden();
+
+  await memberPage.context().setOffline(false);
+  await expect(ownerPage.getByText('Book the room')).toBeVisible();
+  await expect(getPendingTag(memberPage)).toBeHidden();
+});
+
+test("check 6: completing makes the workspace read-only on both members' devices", async ({
+  openApp,
+}) => {
+  const { owner, member, link } = await startTeam();
+  const ownerPage = await openTasks(openApp, owner, link);
+  const memberPage = await openTasks(openApp, member, link);
+
+  await pressButton(ownerPage, 'Workspace options');
+  await pressButton(ownerPage, 'Mark completed');
+  await ownerPage
+    .getByRole('alertdialog')
+    .getByRole('button', { name: 'Mark completed' })
+    .click();
+
+  for (const page of [ownerPage, memberPage]) {
+    await pressButton(page, 'Later');
+    await expect(page.getByText(READ_ONLY_NOTICE).first()).toBeVisible();
+    await expect(getField(page, 'Add a task')).toBeHidden();
+    await openTab(page, 'Discussion');
+    await expect(getField(page, 'Message the team')).toBeHidden();
+  }
+});
+
+test('a message reaches a teammate live, with an unread count', async ({
+  openApp,
+}) => {
+  const { owner, member, link } = await startTeam();
+  const ownerPage = await openTasks(openApp, owner, link);
+  const memberPage = await openDiscussion(openApp, member, link);
+
+  await sendMessage(memberPage, 'Sensors are in.');
+
+  await openTab(ownerPage, 'Discussion, 1 unread');
+  await expect(ownerPage.getByText('Sensors are in.')).toBeInViewport();
+});
+
+test('a message queued while the server is unreachable survives a restart', async ({
+  openApp,
+}) => {
+  const { owner, member, apiPath, link } = await startTeam();
+  const page = await openDiscussion(openApp, member, link);
+  await page.context().setOffline(true);
+  await sendMessage(page, 'On the train');
+  await page.waitForFunction(() =>
+    Object.values(localStorage).some(value => value.includes('"messages"]')),
+  );
+
+  // The preview itself must load, so only the API stays unreachable.
+  let isReachable = false;
+  await page.routeWebSocket(/socket\.io/, socket =>
+    isReachable ? socket.connectToServer() : socket.close(),
+  );
+  await page.route(`${API_URL}/**`, route =>
+    isReachable ? route.continue() : route.abort(),
+  );
+  await page.goto('about:blank');
+  await page.context().setOffline(false);
+  await page.goto(`${link}?tab=discussion`);
+  await expect(getPendingTag(page)).toBeVisible();
+  isReachable = true;
+
+  await expect(getPendingTag(page)).toBeHidden({ timeout: 40_000 });
+  const { items } = await owner.api.get(`${apiPath}/messages`);
+  expect(items.map(message => message.body)).toEqual(['On the train']);
+});
+
+test('a task queued while the owner cancels is marked failed and keeps its text', async ({
+  openApp,
+}) => {
+  const { owner, member, apiPath, link } = await startTeam();
+  const page = await openTasks(openApp, member, link);
+  await page.context().setOffline(true);
+  await addTask(page, 'Book the room');
+
+  await owner.api.post(`${apiPath}/cancel`);
+  await page.context().setOffline(false);
+
+  await expect(page.getByText(/^Failed to save\./)).toBeVisible();
+  await expect(page.getByText('Book the room')).toBeVisible();
+});
+
+test('scrolling back reaches the first of 120 messages missed offline', async ({
+  openApp,
+}) => {
+  const { owner, member, apiPath, link } = await startTeam();
+  const page = await openDiscussion(openApp, member, link);
+  await page.context().setOffline(true);
+  for (let number = 1; number <= 120; number++) {
+    await owner.api.post(`${apiPath}/messages`, {
+      clientId: `note-${number}`,
+      body: `Note ${number}`,
+    });
+  }
+
+  await page.context().setOffline(false);
+  await page.getByText('Note 120').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -1500);
+    await expect(page.getByText('Note 1', { exact: true })).toBeInViewport({
+      timeout: 300,
+    });
+  }).toPass({ intervals: [100], timeout: 40_000 });
+});
+
+test('a member who is removed while connected loses the workspace', async ({
+  openApp,
+}) => {
+  const { owner, member, apiPath, link } = await startTeam();
+  const page = await openDiscussion(openApp, member, link);
+
+  await owner.api.delete(`${apiPath}/members/${member.id}`);
+
+  await expect(page.getByText('Nothing here')).toBeVisible();
+  await expect(getField(page, 'Message the team')).toBeHidden();
+});
+
+test('a session revoked while connected returns to Sign-in', async ({
+  openApp,
+}) => {
+  const { member, link } = await startTeam();
+  const page = await openTasks(openApp, member, link);
+
+  await member.api.post('/auth/logout');
+
+  await expect(
+    page.getByText('Your session has ended. Sign in again.'),
+  ).toBeVisible();
+});
