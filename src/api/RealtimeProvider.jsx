@@ -69,7 +69,7 @@ export function useConnection() {
 export function useIsDisconnected() {
   const connection = useConnection();
   const isOnline = useIsOnline();
-  const [hasFailed, setHasFailed] = useState(false);
+  const [hasFailed, setHasFailed] = useState(connection.hasFailed);
 
   useEffect(
     () =>

@@ -21,7 +21,7 @@ export function createConnection(transport, store) {
     reconnectionDelay: MIN_RETRY_DELAY_MS,
     reconnectionDelayMax: MAX_RETRY_DELAY_MS,
   });
-  let refusalCount = 0;
+  let failureCount = 0;
   let retryTimer;
 
   /** Resolves to the acknowledgement's data, or rejects with an ApiError. */
@@ -53,8 +53,9 @@ export function createConnection(transport, store) {
       store.dispatch(expireSession());
     } else if (!socket.active) {
       // Socket.IO retries a lost transport, but not a refused handshake.
-      retryTimer = setTimeout(reconnect, getRetryDelay(refusalCount++));
+      retryTimer = setTimeout(reconnect, getRetryDelay(failureCount));
     }
+    failureCount++;
   }
 
   function handleDisconnect(reason) {
@@ -82,7 +83,7 @@ export function createConnection(transport, store) {
   function open() {
     const subscriptions = [
       addListeners({
-        connect: () => (refusalCount = 0),
+        connect: () => (failureCount = 0),
         connect_error: handleConnectError,
         disconnect: handleDisconnect,
       }),
@@ -97,5 +98,11 @@ export function createConnection(transport, store) {
     };
   }
 
-  return { open, addListeners, sendEvent, isConnected: () => socket.connected };
+  return {
+    open,
+    addListeners,
+    sendEvent,
+    isConnected: () => socket.connected,
+    hasFailed: () => failureCount > 0,
+  };
 }

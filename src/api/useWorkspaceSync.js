@@ -36,7 +36,9 @@ function keepJoined(connection, queryClient, collaborationId) {
     }
     // A change between the join and the refetch arrives twice instead of never.
     // After a refused join, the refetch shows the member why.
-    restartQueries(queryClient, { queryKey: ['workspace', collaborationId] });
+    if (!isStopped) {
+      restartQueries(queryClient, { queryKey: ['workspace', collaborationId] });
+    }
   }
 
   const removeListeners = connection.addListeners({ connect: joinRoom });

@@ -1,23 +1,19 @@
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useCurrentMember } from '../../../api/currentMember';
 import { useMessages, useSendMessage } from '../../../api/messages';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Composer } from '../../../components/forms/Composer';
 import { LIMITS } from '../../../constants/api';
 import { useQueuedItems } from '../../../hooks/useQueuedItems';
 import { isMessageItem } from '../../../store/offlineQueue';
-import { Composer } from '../Composer';
 import { FailedItems } from '../FailedItems';
 import { TabLayout, tabStyles } from '../TabLayout';
 import { useWorkspace } from '../WorkspaceContext';
 import { MessageActions } from './MessageActions';
 import { MessageList } from './MessageList';
-import {
-  buildMessageRows,
-  convertPendingItems,
-  mergePendingMessages,
-} from './messageRows';
+import { buildMessageRows, mergePendingMessages } from './messageRows';
 import { useReadMarker } from './unread';
 
 function EmptyDiscussion() {
@@ -46,12 +42,8 @@ export function DiscussionTab() {
   const listRef = useRef();
   const [selectedMessage, setSelectedMessage] = useState(null);
 
-  const pendingMessages = useMemo(
-    () => convertPendingItems(queuedItems, member),
-    [queuedItems, member],
-  );
   const rows = buildMessageRows(
-    mergePendingMessages(pendingMessages, messages),
+    mergePendingMessages(messages, queuedItems, member),
     firstUnread,
   );
   const hasFailedItems = queuedItems.some(item => item.error);

@@ -162,10 +162,9 @@ test("a teammate's message can be reported", async () => {
   await user.press(screen.getByRole('radio', { name: /Spam/ }));
   await pressButton(user, 'Send report');
 
-  expect(server.requests.at(-1)).toMatchObject({
-    route: 'POST /reports',
-    body: { targetType: 'message', targetId: 'message-1' },
-  });
+  expect(
+    server.requests.find(({ route }) => route === 'POST /reports').body,
+  ).toMatchObject({ targetType: 'message', targetId: 'message-1' });
 });
 
 test('a message that a teammate deletes loses its text live', async () => {
@@ -232,6 +231,17 @@ describe('rendering', () => {
     await postMessage(server, { body: 'Newest' });
 
     expect(getRenderedBodies()).toEqual(['Newest']);
+  });
+
+  test('a second pending message does not render the first', async () => {
+    const { user, services } = await openDiscussion([{}]);
+    await services.network.setOnline(false);
+    await sendMessage(user, 'First');
+    const getRenderedBodies = recordRowRenders();
+
+    await sendMessage(user, 'Second');
+
+    expect(getRenderedBodies()).toEqual(['Second']);
   });
 
   test('a sent message renders no other row', async () => {

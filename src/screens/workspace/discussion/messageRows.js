@@ -1,34 +1,31 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 const GROUP_INTERVAL_MS = 5 * 60_000;
 
 const getDay = timestamp => new Date(timestamp).toDateString();
-
-/** Returns a message, without an `id`, for each pending item. The newest is first. */
-export function convertPendingItems(queuedItems, author) {
-  return queuedItems
-    .filter(item => !item.error)
-    .map(({ payload, queuedAt }) => ({
-      ...payload,
-      authorId: author.id,
-      author,
-      sentAt: queuedAt,
-    }))
-    .reverse();
-}
 
 /** A client id is unique only per author. */
 export function getMessageKey({ authorId, clientId }) {
   return `${authorId}:${clientId}`;
 }
 
-/** A message can be stored and still be queued, when its acknowledgement is lost. */
-export function mergePendingMessages(pendingMessages, messages) {
+// Memoized, so that the row of a pending message keeps its props.
+const convertToMessage = weakMapMemoize(({ payload, queuedAt }, author) => ({
+  ...payload,
+  authorId: author.id,
+  author,
+  sentAt: queuedAt,
+}));
+
+/** Prepends a message without an `id` for each pending item of `author`. */
+export function mergePendingMessages(messages, queuedItems, author) {
+  // A message is both stored and queued while its acknowledgement is missing.
   const storedKeys = new Set(messages.map(getMessageKey));
-  return [
-    ...pendingMessages.filter(
-      message => !storedKeys.has(getMessageKey(message)),
-    ),
-    ...messages,
-  ];
+  const pendingMessages = queuedItems
+    .filter(item => !item.error)
+    .map(item => convertToMessage(item, author))
+    .filter(message => !storedKeys.has(getMessageKey(message)));
+  return [...pendingMessages.reverse(), ...messages];
 }
 
 /**

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useUpdateResponsibilities } from '../../../api/workspace';
 import { useToast } from '../../../components/feedback/ToastProvider';
+import { FormSheet } from '../../../components/forms/FormSheet';
 import { TextField } from '../../../components/forms/TextField';
 import { LIMITS } from '../../../constants/api';
-import { FormSheet } from '../FormSheet';
 import { useWorkspace } from '../WorkspaceContext';
 
 export function ResponsibilitiesSheet({ teammate, onClose }) {

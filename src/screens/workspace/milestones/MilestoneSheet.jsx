@@ -4,9 +4,9 @@ import { Button } from '../../../components/controls/Button';
 import { useConfirm } from '../../../components/feedback/ConfirmProvider';
 import { useToast } from '../../../components/feedback/ToastProvider';
 import { DateField } from '../../../components/forms/DateField';
+import { FormSheet } from '../../../components/forms/FormSheet';
 import { TextField } from '../../../components/forms/TextField';
 import { LIMITS } from '../../../constants/api';
-import { FormSheet } from '../FormSheet';
 import { useWorkspace } from '../WorkspaceContext';
 
 /** A `milestone` without an `id` is a new one. */

@@ -7,6 +7,7 @@ import { Avatar } from '../../../components/display/Avatar';
 import { Icon } from '../../../components/display/Icon';
 import { Text } from '../../../components/display/Text';
 import { useToast } from '../../../components/feedback/ToastProvider';
+import { TYPE_STYLES } from '../../../constants/collaborations';
 import { formatDueDate } from '../dueDates';
 import { PendingTag } from '../PendingTag';
 import { isOverdue } from './taskList';
@@ -44,28 +45,21 @@ function StateButton({ task }) {
 
 function TaskDetails({ task }) {
   const { t } = useTranslation('workspace');
-  const hasDueDate = task.dueDate !== null && task.state !== 'done';
-  // The avatar names the assignee when the due date takes this line.
-  const owner = task.assignee?.displayName ?? t('tasks.unassigned');
-  const context = task.collaboration?.title ?? (hasDueDate ? null : owner);
+  const { dueDate, state, assignee, collaboration, isPending } = task;
+  const assigneeText = assignee?.displayName ?? t('tasks.unassigned');
+  const stateText = t(`tasks.states.${state}`);
+  const undatedText = collaboration ? stateText : assigneeText;
   return (
     <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
-      {hasDueDate && (
-        <Text variant="caption" color={isOverdue(task) ? 'error' : 'muted'}>
-          {formatDueDate(task.dueDate)}
-        </Text>
-      )}
-      {context !== null && (
-        <Text
-          variant="caption"
-          color="muted"
-          numberOfLines={1}
-          className="shrink"
-        >
-          {context}
-        </Text>
-      )}
-      {task.isPending && <PendingTag />}
+      <Text
+        variant="caption"
+        color={isOverdue(task) ? 'error' : 'muted'}
+        numberOfLines={1}
+        className="shrink"
+      >
+        {dueDate && state !== 'done' ? formatDueDate(dueDate) : undatedText}
+      </Text>
+      {isPending && <PendingTag />}
     </View>
   );
 }
@@ -89,6 +83,15 @@ export const TaskRow = memo(function TaskRow({ task, isReadOnly, onPress }) {
         className={`flex-1 flex-row items-center gap-3 pb-2 pt-3 ${isReadOnly ? '' : 'active:opacity-60'}`}
       >
         <View className="flex-1">
+          {task.collaboration && (
+            <Text
+              variant="tag"
+              color={TYPE_STYLES[task.collaboration.type].tone}
+              numberOfLines={1}
+            >
+              {task.collaboration.title}
+            </Text>
+          )}
           <Text
             variant="bodyMedium"
             color={task.state === 'done' ? 'muted' : 'text'}

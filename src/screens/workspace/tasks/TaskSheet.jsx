@@ -8,9 +8,9 @@ import { useConfirm } from '../../../components/feedback/ConfirmProvider';
 import { useToast } from '../../../components/feedback/ToastProvider';
 import { DateField } from '../../../components/forms/DateField';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
+import { FormSheet } from '../../../components/forms/FormSheet';
 import { TextField } from '../../../components/forms/TextField';
 import { ENUMS, LIMITS } from '../../../constants/api';
-import { FormSheet } from '../FormSheet';
 
 function StateField() {
   const { t } = useTranslation('workspace');
