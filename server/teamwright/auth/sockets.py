@@ -23,6 +23,7 @@ from teamwright.validation import convert_validation_errors
 logger = structlog.get_logger()
 
 PayloadT = TypeVar("PayloadT", bound=Schema)
+Acknowledgement = dict[str, Any]
 
 
 @dataclass(frozen=True)
@@ -46,7 +47,7 @@ def parse_payload(schema: type[PayloadT], arguments: tuple[Any, ...]) -> Payload
         return schema.model_validate_json(json.dumps(payload))
     except ValidationError as error:
         raise convert_validation_errors(error.errors()) from error
-    except (TypeError, ValueError) as error:
+    except (TypeError, ValueError, RecursionError) as error:
         raise InvalidInputError({"body": "That request couldn't be read."}) from error
 
 
@@ -59,7 +60,7 @@ def add_event_handler(
     """Run `handler` in its own transaction, and acknowledge every outcome after the commit."""
     server = context.socket_server
 
-    async def handle_event(socket_id: str, *arguments: Any) -> dict[str, Any]:
+    async def handle_event(socket_id: str, *arguments: Any) -> Acknowledgement:
         try:
             token = (await server.get_session(socket_id))["token"]
             async with open_transaction(context) as db:
@@ -84,30 +85,52 @@ async def register_socket(db: Transaction, socket_id: str, token: str) -> None:
     await db.context.socket_server.enter_room(socket_id, get_member_room(member.id))
 
 
+async def open_connection(context: AppContext, socket_id: str, auth: Any) -> None:
+    token = str(auth.get("token")) if isinstance(auth, dict) else ""
+    try:
+        async with open_transaction(context) as db:
+            await register_socket(db, socket_id, token)
+    except Exception as error:
+        failure = describe_failure(error)
+        raise socketio.exceptions.ConnectionRefusedError(failure["message"], failure) from error
+
+
+async def close_connection(context: AppContext, socket_id: str) -> None:
+    try:
+        async with open_transaction(context) as db:
+            await db.execute(delete(SocketConnection).filter_by(socket_id=socket_id))
+    except Exception:
+        # An exception would leave the socket in its rooms. The row ends with its session.
+        logger.exception("socket_cleanup_failed")
+
+
+async def refuse_unknown_event(*_: Any) -> Acknowledgement:
+    return {"ok": False, "error": describe_failure(NotFoundError("That action isn't available."))}
+
+
 def add_connection_handlers(context: AppContext) -> None:
-    async def handle_connect(socket_id: str, _environ: Any, auth: Any = None) -> None:
-        token = str(auth.get("token")) if isinstance(auth, dict) else ""
-        try:
-            async with open_transaction(context) as db:
-                await register_socket(db, socket_id, token)
-        except Exception as error:
-            failure = describe_failure(error)
-            raise socketio.exceptions.ConnectionRefusedError(failure["message"], failure) from error
+    server = context.socket_server
 
-    async def handle_disconnect(socket_id: str, _reason: str) -> None:
-        try:
-            async with open_transaction(context) as db:
-                await db.execute(
-                    delete(SocketConnection).where(SocketConnection.socket_id == socket_id)
-                )
-        except Exception:
-            # An exception would leave the socket in its rooms. The row ends with its session.
-            logger.exception("socket_cleanup_failed")
+    def is_client_event(socket_id: str) -> bool:
+        """Socket.IO also calls these handlers for a client's event of the same name.
 
-    async def refuse_unknown_event(*_: Any) -> dict[str, Any]:
-        error = NotFoundError("That action isn't available.")
-        return {"ok": False, "error": describe_failure(error)}
+        During a real handshake or disconnection, the socket does not count as connected.
+        """
+        return bool(server.manager.is_connected(socket_id, "/"))
 
-    context.socket_server.on("connect", handle_connect)
-    context.socket_server.on("disconnect", handle_disconnect)
-    context.socket_server.on("*", refuse_unknown_event)
+    async def handle_connect(socket_id: str, *arguments: Any) -> Acknowledgement | None:
+        if is_client_event(socket_id):
+            return await refuse_unknown_event()
+        _environ, auth = arguments
+        await open_connection(context, socket_id, auth)
+        return None
+
+    async def handle_disconnect(socket_id: str, *_: Any) -> Acknowledgement | None:
+        if is_client_event(socket_id):
+            return await refuse_unknown_event()
+        await close_connection(context, socket_id)
+        return None
+
+    server.on("connect", handle_connect)
+    server.on("disconnect", handle_disconnect)
+    server.on("*", refuse_unknown_event)

@@ -1,4 +1,5 @@
 import asyncio
+import json
 from types import SimpleNamespace
 
 import pytest
@@ -199,7 +200,43 @@ async def test_unstorable_text_is_refused(workspace, connect_socket, field, valu
     assert acknowledgement["error"]["status"] == 422
 
 
-@pytest.mark.parametrize("event", ["message:shout", "connect_error"])
+async def test_deeply_nested_payload_is_refused(workspace, connect_socket):
+    client = await connect_socket(workspace.member)
+
+    acknowledgement = await client.send_message(workspace, json.loads("[" * 250 + "]" * 250))
+
+    assert acknowledgement["error"]["status"] == 422
+
+
+@pytest.mark.parametrize("packet", ["", "9", "2", "2[]", "2{", "2[7]", "2" + "[" * 5000])
+async def test_socket_goes_on_after_an_unreadable_packet(workspace, connect_socket, packet):
+    client = await connect_socket(workspace.member)
+
+    await client.socket.eio.send(packet)
+
+    assert (await client.send_message(workspace))["ok"]
+
+
+async def test_event_named_disconnect_does_not_unregister_the_socket(workspace, connect_socket):
+    client = await connect_socket(workspace.member, workspace)
+    await client.call("disconnect", workspace)
+
+    await workspace.remove_member()
+    await workspace.create_message()
+
+    await client.drain_events()
+    assert client.list_bodies() == []
+
+
+async def test_event_named_connect_does_not_change_the_sender(workspace, connect_socket):
+    client = await connect_socket(workspace.member)
+
+    await client.socket.call("connect", ({}, {"token": workspace.owner.token}), timeout=5)
+
+    assert (await client.send_message(workspace))["data"]["authorId"] == str(workspace.member.id)
+
+
+@pytest.mark.parametrize("event", ["message:shout", "connect", "disconnect"])
 async def test_unknown_event_is_refused(workspace, connect_socket, event):
     client = await connect_socket(workspace.member)
 
