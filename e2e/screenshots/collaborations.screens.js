@@ -167,7 +167,12 @@ test('My collaborations without data', async ({ openApp }) => {
     await failure;
     await route.fulfill({ status: 500 });
   });
-  await page.getByRole('radio', { name: /^Joined/ }).click();
+  await page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter(key => key.endsWith(':queries'))
+      .forEach(key => localStorage.removeItem(key)),
+  );
+  await page.goto('/collaborations?segment=joined');
   await captureScreen(page, 'mine-loading');
 
   failRequests();

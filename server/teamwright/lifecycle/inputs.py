@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from teamwright.collaborations.listing_models import MAX_ROLES
 from teamwright.collaborations.models import CollaborationModel, CollaborationType
 from teamwright.fields import CalendarDate, CityName, MultiLine, SingleLine
 from teamwright.schemas import Schema, make_omittable
@@ -44,7 +45,7 @@ class CollaborationUpdate(Schema):
     terms_note: Annotated[str, Field(max_length=1000), MultiLine] | None = None
     start_date: CalendarDate | None = None
     target_end_date: CalendarDate | None = None
-    roles: Annotated[list[RoleInput], Field(max_length=20)] = Field(default_factory=list)
+    roles: Annotated[list[RoleInput], Field(max_length=MAX_ROLES)] = Field(default_factory=list)
     milestones: Annotated[list[PlannedMilestone], Field(max_length=MAX_MILESTONES)] = Field(
         default_factory=list
     )

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
-  useMyCollaborations,
   useRefreshMyCollaborations,
 } from '../../../api/collaborations';
 import { EmptyState } from '../../../components/feedback/EmptyState';
@@ -17,10 +16,9 @@ function renderCard({ item }) {
   return <MyCollaborationCard collaboration={item} />;
 }
 
-export function MyCollaborationList({ relation, header }) {
+export function MyCollaborationList({ relation, query, header }) {
   const { t } = useTranslation('collaborations');
   const navigation = useNavigation();
-  const query = useMyCollaborations(relation);
   const refreshCollaborations = useRefreshMyCollaborations();
   const { icon, screen } = EMPTY_STATES[relation];
   return (

@@ -2,8 +2,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useOwnApplications } from '../../../api/applications';
 import {
   useMyCollaborationCounts,
+  useMyCollaborations,
   useRefreshMyCollaborations,
 } from '../../../api/collaborations';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
@@ -32,8 +34,14 @@ function getDefaultSegment(counts) {
 export function MyCollaborationsScreen({ navigation, route }) {
   const { t } = useTranslation('collaborations');
   const { data: counts } = useMyCollaborationCounts();
+  // Every segment loads with the tab, so that each has an offline copy.
+  const queries = {
+    owned: useMyCollaborations('owned'),
+    joined: useMyCollaborations('joined'),
+    applied: useOwnApplications(),
+  };
   const requestedSegment = route.params?.segment;
-  const segment = Object.keys(COUNT_NAME_BY_SEGMENT).includes(requestedSegment)
+  const segment = Object.keys(queries).includes(requestedSegment)
     ? requestedSegment
     : getDefaultSegment(counts);
   const refreshCollaborations = useRefreshMyCollaborations();
@@ -73,7 +81,7 @@ export function MyCollaborationsScreen({ navigation, route }) {
       {segment === 'applied' ? (
         <AppliedList header={header} />
       ) : (
-        <MyCollaborationList relation={segment} header={header} />
+        <MyCollaborationList relation={segment} query={queries[segment]} header={header} />
       )}
     </Screen>
   );

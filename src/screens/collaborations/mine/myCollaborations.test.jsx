@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../dev/testing/collaborationForm';
+import {
+  buildMyCollaboration,
+  buildOwnedDetail,
+} from '../../../../dev/testing/collaborations';
+import { closeApp, renderApp } from '../../../../dev/testing/renderApp';
+
+const PATH = 'collaborations';
+const HEAT_STUDY = buildMyCollaboration({
+  id: 'heat',
+  title: 'Urban heat study',
+  status: 'in_progress',
+  roleName: 'Data analyst',
+  workspace: { taskCount: 14, doneTaskCount: 9, unreadCount: 5 },
+});
+
+function renderTab({ owned = [], joined = [], ...state } = {}) {
+  return renderApp({
+    path: PATH,
+    state: { myCollaborations: { owned, joined }, ...state },
+  });
+}
+
+test('a new member is invited to start a collaboration', async () => {
+  const { user } = await renderTab();
+
+  await pressButton(user, 'Start a collaboration');
+
+  expect(await screen.findByText('New collaboration')).toBeOnTheScreen();
+});
+
+test('an open collaboration shows its seats and applicants', async () => {
+  await renderTab({
+    owned: [buildMyCollaboration({ pendingApplicationCount: 3 })],
+  });
+
+  expect(await screen.findByText('Paid · 2 of 5 seats filled')).toBeOnTheScreen();
+  expect(screen.getByText('3 applicants to review')).toBeOnTheScreen();
+});
+
+test('a collaboration in progress shows its tasks and unread messages', async () => {
+  await renderTab({ owned: [HEAT_STUDY] });
+
+  expect(await screen.findByText('9 of 14 tasks')).toBeOnTheScreen();
+  expect(screen.getByText('5 unread')).toBeOnTheScreen();
+});
+
+test('the tiles and segments show their counts', async () => {
+  await renderTab({
+    owned: [buildMyCollaboration()],
+    tileCounts: { openTasks: 4, applicationsToReview: 3, pendingApplications: 2 },
+  });
+
+  for (const label of ['My tasks · 4', 'To review · 3', 'Owned 1', 'Applied 2']) {
+    expect(await screen.findByText(label)).toBeOnTheScreen();
+  }
+});
+
+test('a member who has only joined starts on Joined', async () => {
+  await renderTab({ joined: [HEAT_STUDY] });
+
+  expect(await screen.findByText('Urban heat study')).toBeOnTheScreen();
+});
+
+test('Continue opens a draft in the form', async () => {
+  const { user } = await renderTab({
+    owned: [buildMyCollaboration({ status: 'draft' })],
+    collaborationDetails: [buildOwnedDetail({ status: 'draft' })],
+  });
+
+  await pressButton(user, 'Continue');
+
+  expect(await screen.findByText('Edit draft')).toBeOnTheScreen();
+});
+
+test('Joined opens offline although only Owned was viewed', async () => {
+  const { server } = await renderTab({
+    owned: [buildMyCollaboration()],
+    joined: [HEAT_STUDY],
+  });
+  await screen.findByText('Joined 1');
+
+  await closeApp();
+  const { user } = await renderApp({ server, path: PATH, isOnline: false });
+  await user.press(await screen.findByRole('radio', { name: 'Joined 1' }));
+
+  expect(await screen.findByText('Urban heat study')).toBeOnTheScreen();
+});
