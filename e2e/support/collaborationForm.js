@@ -15,7 +15,7 @@ function chooseOption(page, label) {
   return page.getByRole('radio', { name: new RegExp(`^${label}`) }).click();
 }
 
-/** Picks `day` in the month after the one on which the calendar opens. */
+/** Moves the calendar on by one month, which must be `monthOffset` months from now, and picks `day`. */
 async function chooseDate(page, label, { monthOffset, day }) {
   await page.getByRole('button', { name: `${label}, ` }).click();
   await pressButton(page, 'Next month');

@@ -19,7 +19,9 @@ function findDetail({ state, params }) {
 }
 
 function applyFields(detail, fields) {
-  const roles = fields.roles?.map(role => buildDetailRole({ filled: 0, ...role }));
+  const roles = fields.roles?.map(role =>
+    buildDetailRole({ filled: 0, ...role }),
+  );
   return Object.assign(detail, fields, { roles: roles ?? detail.roles });
 }
 

@@ -12,9 +12,9 @@ from teamwright.collaborations.matching import compute_match_reasons
 from teamwright.collaborations.models import Collaboration, Membership, MembershipStatus, Role
 from teamwright.collaborations.roles import list_roles
 from teamwright.collaborations.schemas import RoleSummary
+from teamwright.collaborations.sharing import get_share_url
 from teamwright.context import Transaction
 from teamwright.discover.saved import is_saved
-from teamwright.discover.sharing import get_share_url
 from teamwright.lifecycle.milestones import list_milestones
 from teamwright.lifecycle.schemas import (
     CollaborationDetail,

@@ -30,7 +30,7 @@ REQUESTS = {
     "invite": ("POST", "/roles/{role}/invitations", None),
 }
 
-# Each row has one status per entry of `VIEWERS`. Nobody has a tie to a draft but its owner.
+# Each row has one status per entry of `VIEWERS`. A draft has no members or applicants.
 ENDED = {
     "view": (200, 200, 200, 200, 200, 200),
     "edit": (409, 403, 403, 403, 403, 403),

@@ -40,8 +40,18 @@ function TeamButtons({ collaboration }) {
   const navigation = useNavigation();
   const { id: collaborationId, pendingApplicationCount } = collaboration;
   const hasApplicants = pendingApplicationCount > 0;
-  const openScreen = name =>
-    navigation.navigate(name, { collaborationId }, { pop: true });
+
+  function openScreen(name) {
+    const previousRoute = navigation.getState().routes.at(-2);
+    const isPrevious =
+      previousRoute.name === name &&
+      previousRoute.params.collaborationId === collaborationId;
+    if (isPrevious) {
+      navigation.goBack();
+    } else {
+      navigation.navigate(name, { collaborationId });
+    }
+  }
 
   return (
     <View className="flex-row flex-wrap gap-2">

@@ -33,9 +33,12 @@ export function TermsSection({ collaboration: { model, termsNote } }) {
       <Card>
         <View className="flex-row items-center gap-3">
           <IconTile {...MODEL_STYLES[model]} />
-          <Text variant="bodyStrong" className="flex-1">
-            {t(`modelDescriptions.${model}`)}
-          </Text>
+          <View className="flex-1">
+            <Text variant="bodyStrong">{t(`models.${model}`)}</Text>
+            <Text variant="caption" color="muted">
+              {t(`modelDescriptions.${model}`)}
+            </Text>
+          </View>
         </View>
         {Boolean(termsNote) && <LinkedText text={termsNote} selectable />}
       </Card>

@@ -32,7 +32,7 @@ const MEMBER_DETAIL = buildDetail({
 
 async function renderDetail(detail) {
   const app = await renderApp({
-    state: { collaborationDetails: [structuredClone(detail)] },
+    state: { collaborationDetails: [{ ...detail }] },
     path: PATH,
   });
   await screen.findByRole('heading', { name: detail.title });
@@ -58,7 +58,11 @@ describe('the actions of each viewer', () => {
 
   test.each([
     ['a visitor', buildDetail(), ['Apply', 'Save', 'Share']],
-    ['a visitor to a full role', buildVisitorDetail({ filled: 2 }), ['Save', 'Share']],
+    [
+      'a visitor to a full role',
+      buildVisitorDetail({ filled: 2 }),
+      ['Save', 'Share'],
+    ],
     [
       'a visitor after the start',
       buildDetail({ status: 'in_progress' }),
@@ -252,5 +256,27 @@ test('a missing collaboration says so', async () => {
 
   expect(
     await screen.findByText("This collaboration isn't available."),
+  ).toBeOnTheScreen();
+});
+
+test('saving marks the collaboration as saved', async () => {
+  const { user, server } = await renderDetail(buildDetail());
+  server.setRoute('PUT /collaborations/clinics/save', () => {});
+
+  await pressButton(user, 'Save');
+
+  expect(
+    await screen.findByRole('button', { name: 'Remove from saved' }),
+  ).toBeOnTheScreen();
+});
+
+test('Report opens the report sheet', async () => {
+  const { user } = await renderDetail(buildDetail());
+
+  await pressButton(user, 'More options');
+  await pressButton(user, 'Report');
+
+  expect(
+    await screen.findByRole('heading', { name: /^Report/ }),
   ).toBeOnTheScreen();
 });

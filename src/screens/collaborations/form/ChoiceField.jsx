@@ -14,8 +14,8 @@ function ChoiceCard({ option, isCompact, isSelected, onPress }) {
       aria-checked={isSelected}
       isSelected={isSelected}
       onPress={onPress}
-      className={`flex-row items-center !py-3 ${
-        isCompact ? 'grow basis-2/5 gap-2 !px-3' : 'gap-3'
+      className={`flex-row items-center py-3 ${
+        isCompact ? 'grow basis-2/5 gap-2 px-3' : 'gap-3'
       }`}
     >
       <IconTile

@@ -11,7 +11,7 @@ import { LIMITS } from '../../../constants/api';
 import { getFieldError } from '../../../utils/validation';
 import { useFormValues } from './useFormValues';
 
-/** Returns the ids of the expanded rows. An invalid row stays expanded until another is opened. */
+/** Returns the ids of the expanded rows. An invalid row cannot collapse, and fixing it leaves it open. */
 function useExpandedIds(invalidIds) {
   const [expandedIds, setExpandedIds] = useState([]);
   const collapsedIds = invalidIds.filter(id => !expandedIds.includes(id));
@@ -75,7 +75,7 @@ export function EditableRows({
       {rows.length === 0 && empty}
       {rows.map((row, index) =>
         expandedIds.includes(row.id) ? (
-          <Card key={row.id} className="gap-3 !pb-1">
+          <Card key={row.id} className="gap-3 pb-1">
             <Editor
               row={row}
               path={`${name}[${index}]`}

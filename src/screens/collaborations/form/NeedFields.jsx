@@ -60,7 +60,9 @@ export function NeedFields() {
       <TextField
         name="title"
         label={t('form.title')}
-        placeholder={t(`${exampleKey}.titleExample`)}
+        placeholder={t('form.example', {
+          text: t(`${exampleKey}.titleExample`),
+        })}
         limits={limits.title}
       />
       <TextField

@@ -77,7 +77,7 @@ function RoleEditor({ row, path, removeButton }) {
 function NoRoles() {
   const { t } = useTranslation('collaborations');
   return (
-    <Card className="items-center gap-1 !py-6">
+    <Card className="items-center gap-1 py-6">
       <IconTile icon="account-plus" size={48} />
       <Text variant="bodyStrong" className="mt-2 text-center">
         {t('form.roles.emptyTitle')}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   fillFirstStep,
   fillWithTemplate,
@@ -7,6 +7,7 @@ import {
   renderForm,
   TITLE,
 } from '../../../../dev/testing/collaborationForm';
+import { buildOwnedDetail } from '../../../../dev/testing/collaborations';
 import { closeApp } from '../../../../dev/testing/renderApp';
 
 const CREATE_ROUTE = 'POST /collaborations';
@@ -26,7 +27,9 @@ test('publishing opens Detail', async () => {
 test("the topics start as the member's interests", async () => {
   await renderForm();
 
-  expect(screen.getByRole('button', { name: 'Remove Health' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Remove Health' }),
+  ).toBeOnTheScreen();
 });
 
 test('Next names the missing fields', async () => {
@@ -199,4 +202,40 @@ test('after the plan limit, publishing again uses the saved draft', async () => 
   await pressButton(user, 'Publish');
 
   expect(server.state.collaborationDetails).toMatchObject([{ status: 'open' }]);
+});
+
+test('removing a role keeps what was typed in the next one', async () => {
+  const { user, server } = await renderForm();
+  await fillFirstStep(user);
+  await pressButton(user, 'Next');
+  await pressButton(user, 'Add a role');
+  await pressButton(user, 'Add another role');
+  await user.paste(screen.getAllByLabelText('Role')[1], 'Illustrator');
+
+  await user.press(screen.getAllByRole('button', { name: 'Remove role' })[0]);
+  await pressButton(user, 'Save draft');
+
+  expect(listBodies(server, CREATE_ROUTE)).toMatchObject([
+    { roles: [{ name: 'Illustrator', seats: 1 }] },
+  ]);
+});
+
+test('a save that ends after the form was closed opens no screen', async () => {
+  const { user, server } = await renderForm();
+  let sendResponse;
+  server.setRoute(
+    CREATE_ROUTE,
+    () =>
+      new Promise(resolve => {
+        sendResponse = resolve;
+      }),
+  );
+  await user.paste(screen.getByLabelText('Title'), TITLE);
+  await pressButton(user, 'Save draft');
+  await pressButton(user, 'Close');
+
+  await act(async () => sendResponse(buildOwnedDetail({ status: 'draft' })));
+
+  await screen.findByText('Draft saved');
+  expect(screen.getByRole('heading', { name: 'Discover' })).toBeOnTheScreen();
 });

@@ -1,9 +1,14 @@
 import { createUuid } from '../../../utils/uuid';
 
 /** A new row's `id` only keys it in the form. The server assigns the stored id. */
-export function createRole(fields) {
-  const { id = createUuid(), name = '', skills = [] } = fields ?? {};
-  const { seats = 1, filled = 0, hoursPerWeek } = fields ?? {};
+export function createRole({
+  id = createUuid(),
+  name = '',
+  skills = [],
+  seats = 1,
+  filled = 0,
+  hoursPerWeek,
+} = {}) {
   return {
     id,
     name,

@@ -62,7 +62,10 @@ export function useSaveValues(collaboration, storedClientId) {
     } else if (!(await publish(id))) {
       return;
     }
-    navigation.popTo('CollaborationDetail', { collaborationId: id });
+    // The member can close the form while the request is in flight.
+    if (navigation.isFocused()) {
+      navigation.popTo('CollaborationDetail', { collaborationId: id });
+    }
   }
 
   return { saved, saveValues };

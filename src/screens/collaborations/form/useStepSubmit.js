@@ -57,7 +57,7 @@ export function useStepSubmit(stepIndex) {
     }
   }
 
-  function saveForm(button, shouldPublish) {
+  function saveForm(button, { shouldPublish }) {
     return submitForm({
       button,
       requiredNames: isDraft && !shouldPublish ? [] : REQUIRED_FIELDS,
@@ -72,7 +72,7 @@ export function useStepSubmit(stepIndex) {
         requiredNames: REQUIRED_TO_CONTINUE,
         onSubmit: () => navigation.navigate(STEPS[stepIndex + 1].name),
       }),
-    saveChanges: () => saveForm('save', false),
-    finishForm: () => saveForm('finish', isDraft),
+    saveChanges: () => saveForm('save', { shouldPublish: false }),
+    finishForm: () => saveForm('finish', { shouldPublish: isDraft }),
   };
 }

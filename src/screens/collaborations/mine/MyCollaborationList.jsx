@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import {
-  useRefreshMyCollaborations,
-} from '../../../api/collaborations';
+import { useRefreshMyCollaborations } from '../../../api/collaborations';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryList } from '../../../components/layout/QueryList';
 import { MyCollaborationCard } from './MyCollaborationCard';

@@ -81,7 +81,11 @@ export function MyCollaborationsScreen({ navigation, route }) {
       {segment === 'applied' ? (
         <AppliedList header={header} />
       ) : (
-        <MyCollaborationList relation={segment} query={queries[segment]} header={header} />
+        <MyCollaborationList
+          relation={segment}
+          query={queries[segment]}
+          header={header}
+        />
       )}
     </Screen>
   );

@@ -35,7 +35,9 @@ test('an open collaboration shows its seats and applicants', async () => {
     owned: [buildMyCollaboration({ pendingApplicationCount: 3 })],
   });
 
-  expect(await screen.findByText('Paid · 2 of 5 seats filled')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Paid · 2 of 5 seats filled'),
+  ).toBeOnTheScreen();
   expect(screen.getByText('3 applicants to review')).toBeOnTheScreen();
 });
 
@@ -49,10 +51,19 @@ test('a collaboration in progress shows its tasks and unread messages', async ()
 test('the tiles and segments show their counts', async () => {
   await renderTab({
     owned: [buildMyCollaboration()],
-    tileCounts: { openTasks: 4, applicationsToReview: 3, pendingApplications: 2 },
+    tileCounts: {
+      openTasks: 4,
+      applicationsToReview: 3,
+      pendingApplications: 2,
+    },
   });
 
-  for (const label of ['My tasks · 4', 'To review · 3', 'Owned 1', 'Applied 2']) {
+  for (const label of [
+    'My tasks · 4',
+    'To review · 3',
+    'Owned 1',
+    'Applied 2',
+  ]) {
     expect(await screen.findByText(label)).toBeOnTheScreen();
   }
 });
