@@ -11,6 +11,8 @@ from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from teamwright.config import Settings
+from teamwright.database import is_database_unavailable
+from teamwright.errors import ServiceUnavailableError
 from teamwright.services import Services
 
 logger = structlog.get_logger()
@@ -36,9 +38,16 @@ class Transaction(AsyncSession):
 @asynccontextmanager
 async def open_transaction(context: AppContext) -> AsyncIterator[Transaction]:
     """Commit on exit and then run `commit_callbacks`; roll back on an exception."""
-    async with Transaction(context) as db:
-        yield db
-        await db.commit()
+    try:
+        async with Transaction(context) as db:
+            yield db
+            await db.commit()
+    except Exception as error:
+        if not is_database_unavailable(error):
+            raise
+        logger.warning("database_unavailable", error_type=type(error).__name__)
+        message = "Teamwright is unavailable right now. Try again in a moment."
+        raise ServiceUnavailableError("unavailable", message) from error
     for callback in db.commit_callbacks:
         try:
             await callback()

@@ -3,7 +3,8 @@ from datetime import UTC, datetime
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, ForeignKey, Integer, MetaData, Text, func, make_url
+import asyncpg
+from sqlalchemy import DateTime, Enum, ForeignKey, Integer, MetaData, Text, exc, func, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
@@ -44,6 +45,20 @@ MemberId = Annotated[UUID, mapped_column(ForeignKey("members.id"))]
 CollaborationId = Annotated[
     UUID, mapped_column(ForeignKey("collaborations.id", ondelete="CASCADE"))
 ]
+
+
+# asyncpg raises these while it connects, and SQLAlchemy does not wrap them.
+CONNECT_ERRORS = (OSError, asyncpg.OperatorInterventionError, asyncpg.PostgresConnectionError)
+
+
+def is_database_unavailable(error: Exception) -> bool:
+    """True if connecting failed, the connection was lost, or the pool had none free in time.
+
+    A lost connection invalidates the whole pool, so recovery needs no ping before each request.
+    """
+    if isinstance(error, exc.DBAPIError):
+        return error.connection_invalidated
+    return isinstance(error, (*CONNECT_ERRORS, exc.TimeoutError))
 
 
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:

@@ -1,0 +1,31 @@
+import socket
+
+import pytest
+from sqlalchemy import text
+
+from dev.services import create_dev_services
+from dev.settings import create_dev_settings
+from teamwright.context import open_transaction
+from teamwright.errors import ServiceUnavailableError
+from teamwright.main import create_app
+from tests.support.clients import create_client
+
+
+async def test_unreachable_database_answers_503():
+    with socket.socket() as reserved_socket:
+        # The port is bound and not listening, so it refuses connections.
+        reserved_socket.bind(("127.0.0.1", 0))
+        database_url = f"postgresql://127.0.0.1:{reserved_socket.getsockname()[1]}/absent"
+        settings = create_dev_settings(database_url=database_url, redis_url=None)
+
+        response = await create_client(create_app(settings, create_dev_services())).get("/health")
+
+    assert (response.status_code, response.json()["code"]) == (503, "unavailable")
+
+
+async def test_service_recovers_from_a_lost_connection(context, client):
+    with pytest.raises(ServiceUnavailableError):
+        async with open_transaction(context) as db:
+            await db.execute(text("SELECT pg_terminate_backend(pg_backend_pid())"))
+
+    assert (await client.get("/health")).status_code == 200
