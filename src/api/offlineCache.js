@@ -24,8 +24,12 @@ function truncatePages(data) {
 /** Serializes the current member, then the most recently updated queries that fit. */
 export function serializeCache(cache) {
   const getPriority = query =>
-    query.queryHash === hashKey(CURRENT_MEMBER_KEY) ? Infinity : query.state.dataUpdatedAt;
-  const sortedQueries = [...cache.clientState.queries].sort((first, second) => getPriority(second) - getPriority(first));
+    query.queryHash === hashKey(CURRENT_MEMBER_KEY)
+      ? Infinity
+      : query.state.dataUpdatedAt;
+  const sortedQueries = [...cache.clientState.queries].sort(
+    (first, second) => getPriority(second) - getPriority(first),
+  );
   const queries = [];
   let characterCount = 0;
   for (const query of sortedQueries) {
@@ -35,7 +39,10 @@ export function serializeCache(cache) {
       queries.push(query);
     }
   }
-  return JSON.stringify({ ...cache, clientState: { ...cache.clientState, queries } });
+  return JSON.stringify({
+    ...cache,
+    clientState: { ...cache.clientState, queries },
+  });
 }
 
 export function createPersistOptions(memberId, store) {
@@ -51,7 +58,7 @@ export function createPersistOptions(memberId, store) {
   return {
     persister: createAsyncStoragePersister({
       storage,
- serialize: serializeCache,
+      serialize: serializeCache,
       key: getMemberKey(memberId, 'queries'),
     }),
     maxAge: Infinity,
@@ -66,4 +73,3 @@ export function createPersistOptions(memberId, store) {
     hydrateOptions: { defaultOptions: { queries: OFFLINE_COPY } },
   };
 }
-

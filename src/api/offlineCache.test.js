@@ -12,13 +12,19 @@ function listStoredNames(queries) {
 }
 
 test('a full cache drops the least recently updated query', () => {
-  const queries = [buildQuery('older', 1, 400_000), buildQuery('newer', 2, 400_000)];
+  const queries = [
+    buildQuery('older', 1, 400_000),
+    buildQuery('newer', 2, 400_000),
+  ];
 
   expect(listStoredNames(queries)).toEqual(['newer']);
 });
 
 test('a full cache keeps the current member', () => {
-  const queries = [buildQuery('currentMember', 1, 400_000), buildQuery('newer', 2, 400_000)];
+  const queries = [
+    buildQuery('currentMember', 1, 400_000),
+    buildQuery('newer', 2, 400_000),
+  ];
 
   expect(listStoredNames(queries)).toEqual(['currentMember']);
 });

@@ -103,6 +103,7 @@ def add_candidates(db: Transaction, dataset: DemoDataset, roles: list[Role], ent
     for index, application in enumerate(entry.get("applications", [])):
         role = roles[application["role_index"]]
         status = ApplicationStatus(application["status"])
+        is_pending = status is ApplicationStatus.PENDING
         db.add(
             Application(
                 collaboration_id=role.collaboration_id,
@@ -111,8 +112,8 @@ def add_candidates(db: Transaction, dataset: DemoDataset, roles: list[Role], ent
                 pitch=application["pitch"],
                 status=status,
                 decline_note=application.get("decline_note"),
-                created_at=get_past_time(1.2 + index / 4),
-                decided_at=None if status is ApplicationStatus.PENDING else get_past_time(1),
+                created_at=get_past_time((0.03 if is_pending else 1) + index / 3),
+                decided_at=None if is_pending else get_past_time(1),
             )
         )
     for invitation in entry.get("invitations", []):

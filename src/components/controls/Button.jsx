@@ -43,7 +43,10 @@ export function Button({
       onPress={() => !isBusy && onPress()}
       compact={isLink}
       maxFontSizeMultiplier={1.6}
-      style={styles.button}
+      style={[
+        styles.button,
+        { borderColor: mode === 'outlined' ? colors.border : 'transparent' },
+      ]}
       contentStyle={
         isCompact || isLink ? styles.compactContent : styles.content
       }
@@ -60,8 +63,9 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: RADII.control },
-  content: { minHeight: 50 },
+  // Every variant has the border, so that buttons side by side are equally tall.
+  button: { borderRadius: RADII.control, borderWidth: 1 },
+  content: { minHeight: 48 },
   compactContent: { minHeight: MIN_TOUCH_TARGET },
   label: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },
   compactLabel: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 20 },
