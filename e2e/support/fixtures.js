@@ -12,6 +12,12 @@ function storeSession(session) {
   }
 }
 
+function hideDevPanel() {
+  document.addEventListener('DOMContentLoaded', () =>
+    document.getElementById('dev-panel')?.setAttribute('hidden', ''),
+  );
+}
+
 const test = baseTest.extend({
   hasDemoData: [false, { option: true }],
 
@@ -31,6 +37,7 @@ const test = baseTest.extend({
     await provide(async (member, path = '/', contextOptions = {}) => {
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
+      await context.addInitScript(hideDevPanel);
       if (member) {
         await context.addInitScript(storeSession, {
           token: member.token,
@@ -45,7 +52,6 @@ const test = baseTest.extend({
         }
       });
       await page.goto(path);
-      await page.addStyleTag({ content: '#dev-panel { display: none; }' });
       return page;
     });
 

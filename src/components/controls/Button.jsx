@@ -43,10 +43,7 @@ export function Button({
       onPress={() => !isBusy && onPress()}
       compact={isLink}
       maxFontSizeMultiplier={1.6}
-      style={[
-        styles.button,
-        { borderColor: mode === 'outlined' ? colors.border : 'transparent' },
-      ]}
+      style={styles.button}
       contentStyle={
         isCompact || isLink ? styles.compactContent : styles.content
       }
