@@ -16,12 +16,22 @@ async function openWorkspaceMembers(page) {
   await page.getByRole('tab', { name: 'Members' }).click();
 }
 
-test('two new members go from sign-up to a shared workspace', async ({ openApp }) => {
-  const owner = await openAsNewMember(openApp, { email: 'nadia@example.com', name: 'Nadia Okafor', skills: ['Nursing'] });
+test('two new members go from sign-up to a shared workspace', async ({
+  openApp,
+}) => {
+  const owner = await openAsNewMember(openApp, {
+    email: 'nadia@example.com',
+    name: 'Nadia Okafor',
+    skills: ['Nursing'],
+  });
   await pressButton(owner, 'Start');
   await publishThroughForm(owner, { title: 'Booking app for rural clinics' });
 
-  const applicant = await openAsNewMember(openApp, { email: 'maya@example.com', name: 'Maya Lindqvist', skills: ['Figma'] });
+  const applicant = await openAsNewMember(openApp, {
+    email: 'maya@example.com',
+    name: 'Maya Lindqvist',
+    skills: ['Figma'],
+  });
   await applicant.getByRole('heading', { name: 'Best matches' }).waitFor();
   await applicant.getByText('Booking app for rural clinics').last().click();
   await applicant.getByRole('button', { name: /^Apply/ }).click();
@@ -34,6 +44,10 @@ test('two new members go from sign-up to a shared workspace', async ({ openApp }
 
   await openWorkspaceMembers(owner);
   await openWorkspaceMembers(applicant);
-  await expect(owner.getByRole('link', { name: /Maya Lindqvist/ })).toBeVisible();
-  await expect(applicant.getByRole('link', { name: /Nadia Okafor/ })).toBeVisible();
+  await expect(
+    owner.getByRole('link', { name: /Maya Lindqvist/ }),
+  ).toBeVisible();
+  await expect(
+    applicant.getByRole('link', { name: /Nadia Okafor/ }),
+  ).toBeVisible();
 });

@@ -34,7 +34,7 @@ async def serve_api(*, is_disposable: bool) -> None:
         await load_demo_data(app.state.context)
 
     host = os.environ.get("API_HOST", "127.0.0.1")
-    config = uvicorn.Config(app, host=host, port=get_port(), access_log=False)
+    config = uvicorn.Config(app, host=host, port=get_port(), log_level="warning")
     await uvicorn.Server(config).serve()
 
 

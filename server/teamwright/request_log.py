@@ -1,5 +1,6 @@
 """JSON logs that hold no token, code, address or text that a member typed."""
 
+import logging
 import sys
 import time
 import traceback
@@ -32,6 +33,9 @@ def add_exception_stack(_logger: WrappedLogger, _method: str, event: EventDict) 
 
 
 def configure_logging() -> None:
+    # Uvicorn's informational lines hold client addresses and query strings.
+    for name in ("uvicorn.access", "uvicorn.error"):
+        logging.getLogger(name).setLevel(logging.WARNING)
     structlog.configure(
         processors=[
             structlog.processors.add_log_level,
