@@ -7,7 +7,7 @@ import { IconTile } from '../../components/display/IconTile';
 import { Text } from '../../components/display/Text';
 import { getFirstName } from '../../utils/text';
 import { formatActivityTime } from './activityDates';
-import { NOTIFICATION_KINDS } from './notificationKinds';
+import { getTextContext, NOTIFICATION_KINDS } from './notificationKinds';
 
 /** Trans parses interpolated values as markup, so members' text is passed as a prop. */
 function Value({ text, variant }) {
@@ -25,7 +25,7 @@ function NotificationText({ notification }) {
       <Trans
         t={t}
         i18nKey={`kinds.${kind}`}
-        context={actor ? undefined : 'system'}
+        context={getTextContext(notification)}
         components={{
           b: <Text variant="bodyStrong" />,
           points: <Text variant="bodyStrong" color="success" />,

@@ -13,8 +13,9 @@ function openThread(navigation, { subjectId }) {
 }
 
 function openHiddenPost(navigation, notification) {
-  const isCollaboration = notification.detail === 'collaboration';
-  (isCollaboration ? openDetail : openThread)(navigation, notification);
+  const openPost =
+    notification.detail === 'collaboration' ? openDetail : openThread;
+  openPost(navigation, notification);
 }
 
 function openOwnProfile(navigation) {
@@ -77,3 +78,11 @@ export const NOTIFICATION_KINDS = {
     openSubject: openHiddenPost,
   },
 };
+
+/** Returns the i18next context that selects a variant of the kind's sentence. */
+export function getTextContext({ kind, actor, detail }) {
+  if (kind === 'post_hidden') {
+    return detail;
+  }
+  return actor ? undefined : 'system';
+}

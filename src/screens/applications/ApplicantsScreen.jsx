@@ -9,8 +9,9 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryFallback } from '../../components/feedback/QueryState';
 import { ScreenHeader } from '../../components/layout/Headers';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
+import { isActive } from '../collaborations/permissions';
 import { RoleApplicants } from './RoleApplicants';
-import { isRecruiting, isRoleFull } from './seats';
+import { isRoleFull } from './seats';
 
 function findInitialRole(roles, roleId) {
   return (
@@ -85,7 +86,7 @@ export function ApplicantsScreen({ navigation, route }) {
   const { collaborationId, roleId } = route.params;
   const query = useStaffing(collaborationId);
   const staffing = query.data;
-  const isOpen = Boolean(staffing) && isRecruiting(staffing);
+  const isOpen = Boolean(staffing) && isActive(staffing);
   return (
     <Screen>
       <ScreenHeader title={t('applicants.title')} subtitle={staffing?.title}>

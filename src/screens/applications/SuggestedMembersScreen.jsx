@@ -10,7 +10,8 @@ import { Card } from '../../components/layout/Card';
 import { ScreenHeader } from '../../components/layout/Headers';
 import { QueryList } from '../../components/layout/QueryList';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
-import { isRecruiting, isRoleFull } from './seats';
+import { isActive } from '../collaborations/permissions';
+import { isRoleFull } from './seats';
 import { SuggestedMemberRow } from './SuggestedMemberRow';
 
 function SuggestedMemberCard({ member, role }) {
@@ -54,7 +55,7 @@ export function SuggestedMembersScreen({ navigation, route }) {
   const { collaborationId, roleId } = route.params;
   const query = useStaffing(collaborationId);
   const role = query.data?.roles.find(({ id }) => id === roleId);
-  const hasOpenSeat = role && isRecruiting(query.data) && !isRoleFull(role);
+  const hasOpenSeat = role && isActive(query.data) && !isRoleFull(role);
   return (
     <Screen>
       <ScreenHeader title={t('suggested.title')} subtitle={role?.name} />

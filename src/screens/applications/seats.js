@@ -2,6 +2,3 @@ export function isRoleFull({ filled, seats }) {
   return filled >= seats;
 }
 
-export function isRecruiting({ status }) {
-  return status === 'open' || status === 'in_progress';
-}
