@@ -7,12 +7,12 @@ import { LinkedText } from '../../components/display/LinkedText';
 import { MemberRow } from '../../components/display/MemberRow';
 import { Text } from '../../components/display/Text';
 import { Card } from '../../components/layout/Card';
+import { useToastedRequest } from '../../hooks/useToastedRequest';
 import { formatTimeAgo } from '../../utils/dates';
 import { getFirstName } from '../../utils/text';
 import { ApplicantSkills, TrackRecordLine } from './ApplicantEvidence';
 import { ButtonPair } from './ApplicationParts';
 import { isRoleFull } from './seats';
-import { useToastedRequest } from './useToastedRequest';
 
 function AcceptButton({ application }) {
   const { t } = useTranslation('applications');

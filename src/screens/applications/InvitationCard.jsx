@@ -4,9 +4,9 @@ import { useDismissInvitation } from '../../api/invitations';
 import { Button } from '../../components/controls/Button';
 import { Text } from '../../components/display/Text';
 import { Card } from '../../components/layout/Card';
+import { useToastedRequest } from '../../hooks/useToastedRequest';
 import { formatTimeAgo } from '../../utils/dates';
 import { ButtonPair, RoleLink } from './ApplicationParts';
-import { useToastedRequest } from './useToastedRequest';
 
 export function InvitationCard({ invitation, onApply }) {
   const { t } = useTranslation('applications');

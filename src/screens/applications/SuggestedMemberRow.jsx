@@ -7,8 +7,8 @@ import { MemberLink } from '../../components/display/MemberRow';
 import { Tag, TagRow } from '../../components/display/Tag';
 import { Text } from '../../components/display/Text';
 import { TrustBadge } from '../../components/display/TrustBadge';
+import { useToastedRequest } from '../../hooks/useToastedRequest';
 import { getFirstName } from '../../utils/text';
-import { useToastedRequest } from './useToastedRequest';
 
 function InviteButton({ member, role }) {
   const { t } = useTranslation('applications');

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWithdraw } from '../../api/applications';
 import { useConfirm } from '../../components/feedback/ConfirmProvider';
-import { useToastedRequest } from './useToastedRequest';
+import { useToastedRequest } from '../../hooks/useToastedRequest';
 
 /** Returns `withdrawApplication({id})`, which asks first and shows the result in a toast. */
 export function useWithdrawApplication() {

@@ -1,4 +1,4 @@
-import { useToast } from '../../components/feedback/ToastProvider';
+import { useToast } from '../components/feedback/ToastProvider';
 
 /** Returns `awaitWithToast(promise, successMessage, action)`, which also shows a rejection. */
 export function useToastedRequest() {
