@@ -5,7 +5,7 @@ import { ENUMS } from '../../constants/api';
 
 const DETAIL_ROUTE = 'GET /collaborations/subject';
 const THREAD_ROUTE = 'GET /threads/subject';
-const WORKSPACE_ROUTE = 'GET /collaborations/subject/tasks';
+const WORKSPACE_ROUTE = 'GET /collaborations/subject/workspace';
 
 // The sentence of each kind, and a request that only its subject's screen makes.
 const EXPECTATIONS_BY_KIND = {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Tag, TagRow } from '../../components/display/Tag';
 import { Text } from '../../components/display/Text';
 
-const MIN_SKILL_TAG_COUNT = 3;
+const MIN_SKILL_TAG_COUNT = 2;
 
 /** Every matched skill, then the applicant's other skills up to MIN_SKILL_TAG_COUNT. */
 export function ApplicantSkills({ application }) {

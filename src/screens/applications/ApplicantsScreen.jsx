@@ -13,43 +13,42 @@ import { isActive } from '../collaborations/permissions';
 import { RoleApplicants } from './RoleApplicants';
 import { isRoleFull } from './seats';
 
-function findInitialRole(roles, roleId) {
-  return (
-    roles.find(role => role.id === roleId) ??
-    roles.find(role => role.pendingCount > 0) ??
-    roles.find(role => !isRoleFull(role)) ??
-    roles[0]
-  );
+/** Returns the requested role, then roles with applicants, then roles with an open seat. */
+function listLeadingRoleIds(roles, requestedRoleId) {
+  return [
+    ...roles.filter(role => role.id === requestedRoleId),
+    ...roles.filter(role => role.pendingCount > 0),
+    ...roles.filter(role => !isRoleFull(role)),
+  ].map(role => role.id);
 }
 
 function RolePicker({ collaboration, roleId }) {
   const { t } = useTranslation('applications');
-  const [initialId] = useState(findInitialRole(collaboration.roles, roleId).id);
-  const [selectedId, setSelectedId] = useState(initialId);
-  // The role that opens leads the row, so its chip is on screen without scrolling.
+  // The order is fixed on opening, so that no chip moves after a decision.
+  const [leadingIds] = useState(() =>
+    listLeadingRoleIds(collaboration.roles, roleId),
+  );
+  const [selectedId, setSelectedId] = useState(null);
+  const findRole = id => collaboration.roles.find(role => role.id === id);
   const roles = [
-    ...collaboration.roles.filter(role => role.id === initialId),
-    ...collaboration.roles.filter(role => role.id !== initialId),
-  ];
-  const selectedRole = findInitialRole(roles, selectedId);
+    ...new Set([...leadingIds.map(findRole), ...collaboration.roles]),
+  ].filter(Boolean);
+  const selectedRole = findRole(selectedId) ?? roles[0];
   return (
     <>
-      <View
-        role="radiogroup"
-        aria-label={t('applicants.roles')}
-        className="pb-1"
-      >
+      <View role="radiogroup" aria-label={t('applicants.roles')} className="pb-1">
         <ChipScroller>
           {roles.map(role => (
-            <Chip
-              key={role.id}
-              role="radio"
-              label={
-                role.pendingCount ? t('applicants.roleChip', role) : role.name
-              }
-              isSelected={role === selectedRole}
-              onPress={() => setSelectedId(role.id)}
-            />
+            <View key={role.id} className="max-w-[280px]">
+              <Chip
+                role="radio"
+                label={
+                  role.pendingCount ? t('applicants.roleChip', role) : role.name
+                }
+                isSelected={role === selectedRole}
+                onPress={() => setSelectedId(role.id)}
+              />
+            </View>
           ))}
         </ChipScroller>
       </View>
@@ -102,6 +101,7 @@ export function ApplicantsScreen({ navigation, route }) {
       </ScreenHeader>
       {isOpen ? (
         <RolePicker
+          key={roleId}
           collaboration={{ ...staffing, id: collaborationId }}
           roleId={roleId}
         />
