@@ -145,9 +145,15 @@ test('journey: a business staffs a paid project', async ({ openApp }) => {
     await owner.api.get(`/collaborations/${id}`)
   ).roles;
   const runnerUp = await createMember({ displayName: 'Rosa A' });
-  await applyToRole(await createMember({ displayName: 'Maya L' }), designerRole);
+  await applyToRole(
+    await createMember({ displayName: 'Maya L' }),
+    designerRole,
+  );
   await applyToRole(runnerUp, designerRole);
-  await applyToRole(await createMember({ displayName: 'Jun W' }), developerRole);
+  await applyToRole(
+    await createMember({ displayName: 'Jun W' }),
+    developerRole,
+  );
 
   await pressButton(page, 'Applicants · 3');
   await pressButton(page, 'Accept Maya L');

@@ -109,7 +109,11 @@ test('empty, loading, failed and unavailable', async ({ openApp }) => {
   }
 
   const visitorPage = await openApp(await createMember(), applicantsPath);
-  await captureOnceVisible(visitorPage, 'Only the owner', 'applications-denied');
+  await captureOnceVisible(
+    visitorPage,
+    'Only the owner',
+    'applications-denied',
+  );
 
   const decisionsRequest = page.waitForRequest(/status=decided/);
   let heldRoute;
@@ -129,9 +133,14 @@ test('the longest text', async ({ openApp }) => {
   const owner = await createMember();
   const skills = ['Participatory design with elderly people', 'Figma'];
   const collaboration = await publishCollaboration(owner, {
-    title: 'Rebuilding the appointment and referral system of twelve rural health centres in northern Norrbotten',
+    title:
+      'Rebuilding the appointment and referral system of twelve rural health centres in northern Norrbotten',
     roles: [
-      { name: 'Lead service designer and accessibility research coordinator', skills, seats: 20 },
+      {
+        name: 'Lead service designer and accessibility research coordinator',
+        skills,
+        seats: 20,
+      },
     ],
   });
   const profile = {

@@ -1,12 +1,11 @@
 """The Activity item and the mail for an application, a decision and an invitation."""
 
 from teamwright.collaborations.models import Collaboration, Role
+from teamwright.collaborations.sharing import get_share_url
 from teamwright.context import Transaction
 from teamwright.members.models import Member
 from teamwright.notifications.delivery import mail_member, notify_members
 from teamwright.notifications.models import NotificationKind
-
-APP_URL_PREFIX = "teamwright://"
 
 
 def quote_text(text: str) -> str:
@@ -14,8 +13,8 @@ def quote_text(text: str) -> str:
     return "\n".join(f"> {line}" for line in text.splitlines())
 
 
-def get_app_url(collaboration: Collaboration) -> str:
-    return f"{APP_URL_PREFIX}collaborations/{collaboration.id}"
+def format_link(db: Transaction, label: str, collaboration: Collaboration) -> str:
+    return f"{label}: {get_share_url(db.context.settings, collaboration.id)}"
 
 
 async def notify_about_role(
@@ -46,7 +45,7 @@ async def announce_application(
     paragraphs = [
         f"{subject} on “{collaboration.title}”.",
         quote_text(pitch),
-        f"Accept or decline in Teamwright: {get_app_url(collaboration)}/applicants",
+        format_link(db, "Accept or decline in Teamwright", collaboration),
     ]
     mail_member(db, owner, subject, paragraphs)
 
@@ -58,7 +57,7 @@ async def announce_acceptance(
     await notify_about_role(db, applicant, kind, collaboration, role, owner)
     paragraphs = [
         f"{owner.display_name} accepted you as {role.name} on “{collaboration.title}”.",
-        f"Meet the team in the workspace: {get_app_url(collaboration)}/workspace",
+        format_link(db, "Meet the team in Teamwright", collaboration),
     ]
     mail_member(db, applicant, f"You’re in: {collaboration.title}", paragraphs)
 
@@ -81,7 +80,7 @@ async def announce_decline(
         if owner
         else f"The role is no longer open, so {application_name} was closed.",
         *([quote_text(note)] if note else []),
-        f"Other roles need your skills. Find them in Discover: {APP_URL_PREFIX}discover",
+        "You can find other roles for your skills in Teamwright, under Discover.",
     ]
     mail_member(db, applicant, f"Your application to {collaboration.title}", paragraphs)
 
@@ -93,6 +92,6 @@ async def announce_invitation(
     subject = f"{owner.display_name} invited you to apply as {role.name}"
     paragraphs = [
         f"{subject} on “{collaboration.title}”.",
-        f"See the role and apply in Teamwright: {get_app_url(collaboration)}",
+        format_link(db, "See the role and apply in Teamwright", collaboration),
     ]
     mail_member(db, invitee, subject, paragraphs)

@@ -73,14 +73,14 @@ async def test_mail_does_not_reveal_the_other_members_address(context, owner, ap
     assert applicant.email not in mail.text
 
 
-async def test_an_acceptance_is_mailed_with_a_link_to_the_workspace(
+async def test_an_acceptance_is_mailed_with_a_link_to_the_collaboration(
     context, owner, applicant, collaboration, role_id
 ):
     await post_action(owner, await create_application(applicant, role_id), "accept")
 
     [mail] = await read_mail(context, applicant.email)
 
-    assert f"collaborations/{collaboration.id}/workspace" in mail.text
+    assert f"/share/collaborations/{collaboration.id}" in mail.text
 
 
 async def test_a_decline_is_mailed_with_its_note(context, owner, applicant, role_id):

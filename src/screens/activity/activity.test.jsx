@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildMember } from '../../../dev/testing/members';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { buildWorkspace } from '../../../dev/testing/workspaces';
 import { ENUMS } from '../../constants/api';
 
 const DETAIL_ROUTE = 'GET /collaborations/subject';
@@ -56,7 +57,8 @@ function openActivity(...overrideList) {
   const notifications = overrideList.map((overrides, index) =>
     buildNotification({ id: `notification-${index}`, ...overrides }),
   );
-  return renderApp({ path: 'activity', state: { notifications } });
+  const workspace = buildWorkspace({ id: 'subject' });
+  return renderApp({ path: 'activity', state: { notifications, workspace } });
 }
 
 function waitForRequest(server, route) {

@@ -36,7 +36,11 @@ function RolePicker({ collaboration, roleId }) {
   const selectedRole = findRole(selectedId) ?? roles[0];
   return (
     <>
-      <View role="radiogroup" aria-label={t('applicants.roles')} className="pb-1">
+      <View
+        role="radiogroup"
+        aria-label={t('applicants.roles')}
+        className="pb-1"
+      >
         <ChipScroller>
           {roles.map(role => (
             <View key={role.id} className="max-w-[280px]">

@@ -1,4 +1,3 @@
 export function isRoleFull({ filled, seats }) {
   return filled >= seats;
 }
-

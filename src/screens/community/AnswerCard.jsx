@@ -10,7 +10,7 @@ import { useToast } from '../../components/feedback/ToastProvider';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { TextField } from '../../components/forms/TextField';
 import { LIMITS } from '../../constants/api';
-import { useToastedRequest } from '../applications/useToastedRequest';
+import { useToastedRequest } from '../../hooks/useToastedRequest';
 import { PostAge } from './PostAge';
 import { HiddenPostNotice, PostBody } from './PostBody';
 import { PostMenu } from './PostMenu';

@@ -4,7 +4,7 @@ import { useCurrentMember } from '../../api/currentMember';
 import { getPostType, useDeletePost } from '../../api/threads';
 import { OverflowMenu } from '../../components/controls/OverflowMenu';
 import { useConfirm } from '../../components/feedback/ConfirmProvider';
-import { useToastedRequest } from '../applications/useToastedRequest';
+import { useToastedRequest } from '../../hooks/useToastedRequest';
 import { ReportSheet } from '../moderation/ReportSheet';
 import { useBlockMember } from '../moderation/useBlockMember';
 

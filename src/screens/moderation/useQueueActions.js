@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDecideReports } from '../../api/moderation';
 import { useConfirm } from '../../components/feedback/ConfirmProvider';
-import { useToastedRequest } from '../applications/useToastedRequest';
+import { useToastedRequest } from '../../hooks/useToastedRequest';
 
 /** Returns the route that shows `item` to a moderator, if there is one. A workspace is private. */
 function getItemRoute({ targetType, targetId, parentId, hidden, isDeleted }) {
