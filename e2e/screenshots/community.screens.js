@@ -1,4 +1,3 @@
-const { API_URL } = require('../support/addresses');
 const {
   createMember,
   joinRole,
@@ -12,7 +11,7 @@ const { captureScreen } = require('./capture');
 
 const LONGEST_NAME =
   'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruz';
-const LIST_URL = `${API_URL}/threads?*`;
+const LIST_URL = /\/threads\?/;
 
 async function openThread(page, title) {
   await page.getByText(title).click();

@@ -46,7 +46,8 @@ async def add_post(
     target_type = ReportTargetType.THREAD if isinstance(post, Thread) else ReportTargetType.ANSWER
     for reporter_key, reason in entry.get("reports", {}).items():
         content = ReportCreate(target_type=target_type, target_id=post.id, reason=reason)
-        await create_report(db, dataset.members[reporter_key], content)
+        report = await create_report(db, dataset.members[reporter_key], content)
+        report.created_at = post.created_at + (get_current_time() - post.created_at) / 2
 
 
 async def add_answer(
@@ -82,4 +83,5 @@ async def load_community(db: Transaction, dataset: DemoDataset) -> None:
             target_id=dataset.collaborations[entry["collaboration"]].id,
             reason=entry["reason"],
         )
-        await create_report(db, dataset.members[entry["reporter"]], content)
+        report = await create_report(db, dataset.members[entry["reporter"]], content)
+        report.created_at = get_past_time(entry["days_ago"])

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useThreads } from '../../api/threads';
+import { Button } from '../../components/controls/Button';
 import { FloatingButton } from '../../components/controls/FloatingButton';
 import { SearchInput } from '../../components/controls/SearchInput';
 import { Text } from '../../components/display/Text';
@@ -31,17 +32,25 @@ function ThreadCount({ total }) {
 function NoThreads({ isFiltered, onClearFilters, onStart }) {
   const { t } = useTranslation('community');
   return isFiltered ? (
-    <EmptyState
-      icon="magnify"
-      tone="neutral"
-      title={t('list.noResultsTitle')}
-      message={t('list.noResultsMessage')}
-      action={{
-        label: t('actions.clearFilters'),
-        variant: 'secondary',
-        onPress: onClearFilters,
-      }}
-    />
+    <View className="grow items-center">
+      <EmptyState
+        icon="magnify"
+        tone="neutral"
+        title={t('list.noResultsTitle')}
+        message={t('list.noResultsMessage')}
+        action={{
+          label: t('actions.clearFilters'),
+          variant: 'secondary',
+          onPress: onClearFilters,
+        }}
+      />
+      <Button
+        variant="link"
+        icon="pencil"
+        label={t('newThread')}
+        onPress={onStart}
+      />
+    </View>
   ) : (
     <EmptyState
       icon="forum-outline"
@@ -61,7 +70,7 @@ export function CommunityScreen({ navigation, route }) {
   const q = useDebouncedValue(searchText.trim()) || undefined;
   const { query, total } = useThreads({ q, kind, tag, sort });
   const isFiltered = Boolean(q || kind || tag);
-  const isCommunityEmpty = !isFiltered && query.data?.length === 0;
+  const isEmpty = query.data?.length === 0;
 
   function clearFilters() {
     setSearchText('');
@@ -92,7 +101,7 @@ export function CommunityScreen({ navigation, route }) {
         query={query}
         renderItem={renderThread}
         header={
-          isCommunityEmpty ? null : (
+          isEmpty && !isFiltered ? null : (
             <View className="-mb-3 -mt-1 flex-row items-center gap-4">
               <ThreadCount total={total} />
               <TagFilter
@@ -111,7 +120,7 @@ export function CommunityScreen({ navigation, route }) {
           />
         }
       />
-      {!isCommunityEmpty && (
+      {!isEmpty && (
         <FloatingButton
           icon="pencil"
           label={t('newThread')}

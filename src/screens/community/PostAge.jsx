@@ -20,7 +20,7 @@ export function PostAge({ post }) {
   const { t } = useTranslation('community');
   const age = formatAge(t, post.createdAt);
   return (
-    <Text variant="caption" color="muted">
+    <Text variant="caption" color="muted" className="shrink-0">
       {post.editedAt ? t('age.edited', { age }) : age}
     </Text>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Chip, ChipGroup } from '../../components/controls/Chip';
 import { Notice } from '../../components/feedback/Notice';
@@ -36,13 +36,19 @@ export function ThreadFields({ submitLabel }) {
               />
             ))}
           </ChipGroup>
-          <Notice {...KIND_STYLES[kind]} message={t(`kinds.${kind}.prompt`)} />
+          <Notice
+            icon={KIND_STYLES[kind].icon}
+            message={t(`kinds.${kind}.prompt`)}
+          />
         </FieldFrame>
         <TextField
           name="title"
           label={t('form.title')}
           placeholder={t(`kinds.${kind}.titlePlaceholder`)}
           limits={LIMITS.ThreadCreate.title}
+          multiline
+          submitBehavior="blurAndSubmit"
+          style={styles.title}
         />
         <TextField
           name="body"
@@ -72,3 +78,8 @@ export function ThreadFields({ submitLabel }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // A long title wraps, without the minimum height of a body field.
+  title: { lineHeight: 21 },
+});

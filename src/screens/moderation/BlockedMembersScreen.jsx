@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useBlockedMembers } from '../../api/moderation';
 import { Button } from '../../components/controls/Button';
 import { Avatar } from '../../components/display/Avatar';
@@ -16,9 +17,11 @@ function BlockedMemberCard({ member }) {
   return (
     <Card className="flex-row items-center gap-3">
       <Avatar member={member} />
-      <Text variant="bodyStrong" numberOfLines={2} className="flex-1">
-        {member.displayName}
-      </Text>
+      <View className="flex-1">
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {member.displayName}
+        </Text>
+      </View>
       <Button
         variant="secondary"
         isCompact
