@@ -14,7 +14,7 @@ export function ListRow({
   return (
     <Pressable
       role="button"
-      className="min-h-[52px] flex-row items-center gap-3 py-2.5 active:opacity-60"
+      className={`min-h-[52px] flex-row items-center gap-3 py-2.5 active:opacity-60 ${props.disabled ? 'opacity-50' : 'opacity-100'}`}
       {...props}
     >
       {icon && (
