@@ -7,10 +7,37 @@ from teamwright.schemas import Schema
 
 
 class UsageScreen(StrEnum):
-    """The app's route names."""
+    """The route names of the screens that are counted."""
 
+    SIGN_IN = "SignIn"
     DISCOVER = "Discover"
+    MY_COLLABORATIONS = "MyCollaborations"
+    COMMUNITY = "Community"
     PROFILE = "Profile"
+    COLLABORATION_DETAIL = "CollaborationDetail"
+    APPLICANTS = "Applicants"
+    TO_REVIEW = "ToReview"
+    SUGGESTED_MEMBERS = "SuggestedMembers"
+    MY_TASKS = "MyTasks"
+    ACTIVITY = "Activity"
+    THREAD = "Thread"
+    NEW_THREAD = "NewThread"
+    TRUST_PROFILE = "TrustProfile"
+    TRUST_POINTS = "TrustPoints"
+    EDIT_PROFILE = "EditProfile"
+    PROFILE_PREVIEW = "ProfilePreview"
+    COMPLETED = "Completed"
+    SETTINGS = "Settings"
+    PRIVACY = "Privacy"
+    PLANS = "Plans"
+    CREATE_NEED_STEP = "Need"
+    CREATE_ROLES_STEP = "Roles"
+    CREATE_TERMS_STEP = "Terms"
+    CREATE_TIMELINE_STEP = "Timeline"
+    WORKSPACE_TASKS = "tasks"
+    WORKSPACE_MILESTONES = "milestones"
+    WORKSPACE_DISCUSSION = "discussion"
+    WORKSPACE_MEMBERS = "members"
 
 
 class UsageAction(StrEnum):

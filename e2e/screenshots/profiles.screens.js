@@ -1,0 +1,127 @@
+const { API_URL } = require('../support/addresses');
+const { createMember, signInDemoMember } = require('../support/api');
+const { test } = require('../support/fixtures');
+const { getField, pressButton } = require('../support/locators');
+const { captureScreen } = require('./capture');
+
+const TRUST_ROUTE = `${API_URL}/members/*/trust*`;
+const PUBLIC_PRIVACY = Object.fromEntries(
+  ['headline', 'bio', 'city', 'skills', 'collaborations', 'endorsements'].map(field => [field, 'public']),
+);
+
+const getGraph = page => page.getByRole('img', { name: /^Graph/ });
+const chooseOption = (page, name) => page.getByRole('radio', { name }).first().click();
+
+function scrollToText(page, text) {
+  return page.getByText(text, { exact: true }).last().evaluate(element => element.scrollIntoView());
+}
+
+test.use({ hasDemoData: true });
+
+test('own profile', async ({ openApp }) => {
+  const page = await openApp(await signInDemoMember('maya'), '/profile');
+  await getGraph(page).waitFor();
+  await captureScreen(page, 'profile-own');
+
+  await getGraph(page).hover();
+  await page.mouse.down();
+  await captureScreen(page, 'profile-scrub');
+  await page.mouse.up();
+
+  await scrollToText(page, 'Completed collaborations');
+  await captureScreen(page, 'profile-evidence');
+
+  await pressButton(page, 'Where the points came from');
+  await captureScreen(page, 'profile-points');
+  await chooseOption(page, 'History');
+  await captureScreen(page, 'profile-history');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'View as others');
+  await chooseOption(page, 'Public');
+  await captureScreen(page, 'profile-preview');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Edit profile');
+  await captureScreen(page, 'profile-edit');
+});
+
+test("another member's profile and its states", async ({ openApp }) => {
+  const nadia = await signInDemoMember('nadia');
+  const path = `/members/${nadia.id}`;
+  const page = await openApp(await signInDemoMember('maya'), path);
+  await getGraph(page).waitFor();
+  await captureScreen(page, 'profile-other');
+  await pressButton(page, 'See all: Completed collaborations');
+  await captureScreen(page, 'profile-collaborations');
+
+  await page.route(TRUST_ROUTE, () => {});
+  await page.goto(path);
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'profile-loading');
+
+  await page.route(TRUST_ROUTE, route => route.abort());
+  await page.goto('/profile');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'profile-offline');
+
+  await page.unrouteAll();
+  await nadia.api.delete('/members/me');
+  await page.goto(path);
+  await page.getByText('This member has deleted').waitFor();
+  await captureScreen(page, 'profile-deleted');
+});
+
+test('new member with the longest text', async ({ openApp }) => {
+  const member = await createMember({
+    displayName: 'Maximiliana Featherstonehaugh-Cholmondeley of Northumberland',
+    headline: 'Independent consultant for cross-border cooperatives, community energy schemes and very long-running restoration works',
+    city: 'Llanfairpwllgwyngyll',
+    skills: ['Participatory budgeting for cooperatives', 'GIS'],
+  });
+  const page = await openApp(member, '/profile');
+  await getGraph(page).waitFor();
+  await captureScreen(page, 'profile-new');
+  await scrollToText(page, 'Earn your first points');
+  await captureScreen(page, 'profile-first-points');
+});
+
+test('Completed', async ({ openApp }) => {
+  const maya = await signInDemoMember('maya');
+  const { items } = await maya.api.get('/members/me/collaborations?relation=owned');
+  const { id } = items.find(item => item.status === 'in_progress');
+  await maya.api.post(`/collaborations/${id}/complete`);
+  const page = await openApp(maya, `/collaborations/${id}/completed`);
+  await page.getByRole('radio').first().click();
+  await captureScreen(page, 'profile-completed');
+});
+
+test('settings', async ({ openApp }) => {
+  const page = await openApp(await signInDemoMember('nadia'), '/settings');
+  await page.getByText('Preferences').waitFor();
+  await captureScreen(page, 'settings');
+  await scrollToText(page, 'Account');
+  await captureScreen(page, 'settings-end');
+
+  await page.getByRole('button', { name: /Who sees each part/ }).click();
+  await chooseOption(page, 'Public');
+  await captureScreen(page, 'settings-privacy');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Change password');
+  await getField(page, 'New password').waitFor();
+  await captureScreen(page, 'settings-password');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Delete account');
+  await captureScreen(page, 'settings-delete');
+});
+
+test('shared page', async ({ page }) => {
+  const maya = await signInDemoMember('maya');
+  await maya.api.patch('/members/me/privacy', PUBLIC_PRIVACY);
+  await page.goto(`${API_URL}/p/${maya.id}`);
+  // captureScreen checks the element with this id.
+  await page.evaluate(() => document.body.setAttribute('id', 'phone'));
+  await captureScreen(page, 'profile-shared-page');
+});
