@@ -69,13 +69,25 @@ test('check 8: a hidden city is not shown to another member', async ({ openApp }
   await expect(otherPage.getByText('Malmö')).toHaveCount(0);
 });
 
-test('Completed opens once, and endorsing stays available from the workspace', async ({ openApp }) => {
-  const { owner, members, path } = await createCompletedTeam();
-  const firstPage = await openApp(members[0], `${path}/workspace`);
-  await pressButton(firstPage, 'Later');
+test('Completed opens once, on any device', async ({ openApp }) => {
+  const { members, path } = await createCompletedTeam();
+  await pressButton(await openApp(members[0], `${path}/workspace`), 'Later');
+  const page = await openApp(members[0]);
 
+  const completion = page.waitForResponse(/\/completion$/);
+  await page.goto(`${path}/workspace`);
+  await completion;
+
+  await openTab(page, 'Members');
+  await expect(page.getByText('You finished it together')).toHaveCount(0);
+});
+
+test('endorsing stays available from the finished workspace', async ({ openApp }) => {
+  const { owner, members, path } = await createCompletedTeam();
   const page = await openApp(members[0], `${path}/workspace`);
-  await page.getByRole('button', { name: /Endorse/ }).click();
+  await pressButton(page, 'Later');
+
+  await page.getByRole('button', { name: /Endorse/ }).first().click();
   await page.getByRole('radiogroup', { name: 'Endorse Nadia Okafor' }).getByRole('radio', { name: 'Writing' }).click();
   await pressButton(page, 'Send 1 endorsement');
   await expect(page.getByText('Endorsement sent')).toBeVisible();

@@ -4,7 +4,7 @@ const { test } = require('../support/fixtures');
 const { getField, pressButton } = require('../support/locators');
 const { captureScreen } = require('./capture');
 
-const TRUST_ROUTE = `${API_URL}/members/*/trust*`;
+const TRUST_ROUTE = /\/trust(\?|$)/;
 const PUBLIC_PRIVACY = Object.fromEntries(
   ['headline', 'bio', 'city', 'skills', 'collaborations', 'endorsements'].map(field => [field, 'public']),
 );
@@ -66,6 +66,10 @@ test("another member's profile and its states", async ({ openApp }) => {
   await captureScreen(page, 'profile-offline');
 
   await page.unrouteAll();
+  await page.goto('/members/00000000-0000-4000-8000-000000000000');
+  await page.getByText('Nothing here').waitFor();
+  await captureScreen(page, 'profile-not-found');
+
   await nadia.api.delete('/members/me');
   await page.goto(path);
   await page.getByText('This member has deleted').waitFor();

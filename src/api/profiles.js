@@ -54,11 +54,12 @@ export function useAcceptedAnswers(subject) {
 }
 
 /** `data` holds the signed-in member's `Schemas['TrustEventDetail']` items. */
-export function useOwnTrustEvents() {
+export function useOwnTrustEvents(kind) {
   return useInfiniteQuery(
     createListOptions(
-      ['members', 'me', 'trust-events'],
+      ['members', 'me', 'trust-events', { kind }],
       '/members/me/trust-events',
+{ kind },
     ),
   );
 }

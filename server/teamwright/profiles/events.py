@@ -9,7 +9,7 @@ from teamwright.members.models import Member
 from teamwright.members.visibility import load_member_summaries
 from teamwright.pagination import Page, PageRequest, fetch_page
 from teamwright.profiles.schemas import TrustEventDetail
-from teamwright.trust.models import Endorsement, TrustEvent
+from teamwright.trust.models import Endorsement, TrustEvent, TrustEventKind
 from teamwright.workspace.models import Task
 
 POST_ID = func.coalesce(Upvote.post_id, TrustEvent.source_id)
@@ -41,9 +41,11 @@ EVENTS_WITH_CAUSES = (
 
 
 async def list_trust_events(
-    db: Transaction, member: Member, page: PageRequest
+    db: Transaction, member: Member, kind: TrustEventKind | None, page: PageRequest
 ) -> Page[TrustEventDetail]:
     statement = EVENTS_WITH_CAUSES.where(TrustEvent.member_id == member.id)
+    if kind:
+        statement = statement.where(TrustEvent.kind == kind)
     rows, cursor = await fetch_page(db, statement, [TrustEvent.created_at, TrustEvent.id], page)
     endorsers = await load_member_summaries(db, {row.from_id for row in rows if row.from_id})
     items = [

@@ -23,6 +23,7 @@ from teamwright.profiles.schemas import (
 )
 from teamwright.profiles.summary import load_trust_summary
 from teamwright.profiles.viewing import ProfileView, build_member_detail, load_profile_view
+from teamwright.trust.models import TrustEventKind
 
 router = APIRouter(tags=["profiles"])
 
@@ -47,9 +48,9 @@ View = Annotated[ProfileView, Depends(provide_profile_view)]
 
 @router.get("/members/me/trust-events")
 async def list_own_trust_events(
-    db: Database, member: CurrentMember, page: Paging
+    db: Database, member: CurrentMember, page: Paging, kind: TrustEventKind | None = None
 ) -> Page[TrustEventDetail]:
-    return await events.list_trust_events(db, member, page)
+    return await events.list_trust_events(db, member, kind, page)
 
 
 @router.put("/members/me/avatar")

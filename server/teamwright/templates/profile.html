@@ -36,7 +36,7 @@
   {% for label, count in [
     ("Completed", trust.completed_count),
     ("Teammates", trust.teammate_count),
-    ("Accepted answers", trust.accepted_answer_count),
+    ("Answers", trust.accepted_answer_count),
     ("Endorsed", trust.endorsement_count),
   ] if count is not none %}
   <div><dt class="caption">{{ label }}</dt><dd>{{ count }}</dd></div>

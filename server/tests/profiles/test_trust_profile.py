@@ -108,6 +108,14 @@ async def test_upvote_event_names_the_thread_but_not_the_voter(accepted_answer, 
     assert event["endorser"] is None
 
 
+async def test_events_are_filtered_by_kind(completed, owner, member):
+    await send_endorsement(owner, member, completed)
+
+    page = await fetch_json(member.client, "/members/me/trust-events", kind="collab_completed")
+
+    assert [event["points"] for event in page["items"]] == [40]
+
+
 async def test_unknown_member_is_not_found(client):
     assert (await client.get(f"/members/{uuid4()}/trust")).status_code == 404
 

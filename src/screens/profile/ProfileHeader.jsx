@@ -3,21 +3,30 @@ import { Avatar } from '../../components/display/Avatar';
 import { Text } from '../../components/display/Text';
 import { joinDetails } from './formatting';
 
-/** `children` is an optional trailing action. */
+// Longer text would break inside words beside the avatar, so it goes below it.
+const MAX_INLINE_NAME_LENGTH = 22;
+const MAX_INLINE_DETAILS_LENGTH = 70;
+
+/** `children` is an optional icon button, at the end of the first line. */
 export function ProfileHeader({ member, children }) {
   const details = joinDetails(member.headline, member.city);
+  const isInline =
+    member.displayName.length <= MAX_INLINE_NAME_LENGTH &&
+    details.length <= MAX_INLINE_DETAILS_LENGTH;
   return (
-    <View className="flex-row items-center gap-3">
+    <View className={isInline ? 'flex-row items-center gap-3' : 'gap-2'}>
       <Avatar member={member} size={64} />
-      <View className="flex-1">
-        <Text variant="title">{member.displayName}</Text>
+      <View className={isInline ? 'flex-1' : ''}>
+        <Text variant="title" className={children && isInline ? 'mr-8' : ''}>
+          {member.displayName}
+        </Text>
         {Boolean(details) && (
           <Text variant="caption" color="muted">
             {details}
           </Text>
         )}
       </View>
-      {children}
+      <View className="absolute -right-2.5 -top-0.5">{children}</View>
     </View>
   );
 }

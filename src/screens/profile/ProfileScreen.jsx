@@ -38,7 +38,7 @@ export function ProfileScreen({ navigation }) {
     <Screen>
       <RefreshNotice query={query} />
       <ScreenBody refreshControl={<RefreshControl {...refreshProps} />}>
-        <View className="-mr-2.5 pt-3">
+        <View className="pt-3">
           <ProfileHeader member={member}>
             <IconButton
               icon="cog-outline"

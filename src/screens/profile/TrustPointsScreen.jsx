@@ -1,33 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCurrentMember } from '../../api/currentMember';
-import { useOwnTrustEvents, useTrustProfile } from '../../api/profiles';
+import { useTrustProfile } from '../../api/profiles';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { Tag } from '../../components/display/Tag';
 import { Text } from '../../components/display/Text';
-import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryState } from '../../components/feedback/QueryState';
-import { Card, RowGroup } from '../../components/layout/Card';
+import { RowGroup } from '../../components/layout/Card';
 import { ScreenHeader } from '../../components/layout/Headers';
-import { QueryList } from '../../components/layout/QueryList';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
-import { formatDate } from '../../utils/dates';
 import { EvidenceRow } from './EvidenceCard';
-import { formatPoints, joinDetails } from './formatting';
+import { formatPoints } from './formatting';
 import { KIND_STYLES } from './kindStyles';
+import { Points } from './Points';
+import { TrustEventList } from './TrustEventList';
 
 const TABS = ['summary', 'history'];
-
-function Points({ points }) {
-  const color = { 1: 'success', 0: 'muted', '-1': 'error' }[Math.sign(points)];
-  return (
-    <Text variant="heading" color={color}>
-      {formatPoints(points)}
-    </Text>
-  );
-}
 
 function KindRow({ kind, points, pointsPerEvent, cap }) {
   const { t } = useTranslation('profile');
@@ -79,56 +68,6 @@ function Summary({ query }) {
   );
 }
 
-function getEventRoute({ collaborationId, threadId }) {
-  if (collaborationId) {
-    return ['CollaborationDetail', { collaborationId }];
-  }
-  return threadId ? ['Thread', { threadId }] : null;
-}
-
-function EventCard({ event }) {
-  const { t } = useTranslation('profile');
-  const navigation = useNavigation();
-  const route = getEventRoute(event);
-  return (
-    <Card onPress={route && (() => navigation.push(...route))}>
-      <EvidenceRow
-        {...KIND_STYLES[event.kind]}
-        title={t(`kinds.${event.kind}.event`, {
-          name: event.endorser?.displayName,
-          detail: event.detail,
-        })}
-        details={[joinDetails(formatDate(event.createdAt), event.subjectTitle)]}
-      >
-        <Points points={event.points} />
-      </EvidenceRow>
-    </Card>
-  );
-}
-
-function History() {
-  const { t } = useTranslation('profile');
-  const navigation = useNavigation();
-  return (
-    <QueryList
-      query={useOwnTrustEvents()}
-      renderItem={({ item }) => <EventCard event={item} />}
-      empty={
-        <EmptyState
-          icon="shield-check"
-          tone="success"
-          title={t('points.emptyTitle')}
-          message={t('points.emptyMessage')}
-          action={{
-            label: t('points.emptyAction'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
-          }}
-        />
-      }
-    />
-  );
-}
-
 export function TrustPointsScreen({ route }) {
   const { t } = useTranslation('profile');
   const { memberId, viewAs } = route.params;
@@ -158,7 +97,7 @@ export function TrustPointsScreen({ route }) {
           />
         </View>
       )}
-      {tab === 'summary' ? <Summary query={query} /> : <History />}
+      {tab === 'summary' ? <Summary query={query} /> : <TrustEventList />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-const TICK_STEPS = [5, 10, 25, 50, 100, 250, 500];
+const TICK_STEPS = [5, 10, 25, 50, 100, 150, 200, 250, 500];
 
 /** Returns three round, ascending axis values that span `scores` within 0 to `maxScore`. */
 export function computeTicks(scores, maxScore) {

@@ -172,3 +172,14 @@ test("the member's own history names each event's cause", async () => {
 
   expect(await screen.findByText('Nadia Okafor endorsed you for Figma')).toBeOnTheScreen();
 });
+
+test('the history is filtered by the chosen kind', async () => {
+  const { user, server } = await renderApp({ path: 'members/maya/points' });
+  await user.press(await screen.findByRole('radio', { name: 'History' }));
+
+  await user.press(await screen.findByRole('radio', { name: 'Upvotes' }));
+
+  await findButton('Clear filters');
+  const request = server.requests.findLast(({ route }) => route === 'GET /members/me/trust-events');
+  expect(request.query.kind).toBe('upvote_received');
+});

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { createInMemoryServer } from '../../../dev/testing/inMemoryServer';
 import { buildOwnMember } from '../../../dev/testing/members';
 import { closeApp, renderApp } from '../../../dev/testing/renderApp';
 import { getMemberKey, writeValue } from '../../services/storage';
@@ -142,8 +143,9 @@ test('signing out with a queued item asks first', async () => {
     text: 'Hello',
   };
   await writeValue(getMemberKey('maya', 'queue'), { version: 1, items: [item] });
-  const { user, services } = await renderApp({ path: 'settings', state: { isSocketDown: true } });
-  await services.network.setOnline(false);
+  const server = createInMemoryServer();
+  server.socket.failHandshakes(0);
+  const { user } = await renderApp({ path: 'settings', server });
 
   await user.press(await findButton('Sign out'));
 
