@@ -1,10 +1,15 @@
 const { readFile } = require('node:fs/promises');
 const { signIn } = require('./support/accounts');
-const { createMember, joinRole, publishCollaboration } = require('./support/api');
+const {
+  createMember,
+  joinRole,
+  publishCollaboration,
+} = require('./support/api');
 const { expect, test } = require('./support/fixtures');
 const { pressButton } = require('./support/locators');
 
-const TRANSPARENT_PIXEL_GIF = 'R0lGODlhAQABAAAAACH5BAEKAAEALAAAAAABAAEAAAICTAEAOw==';
+const TRANSPARENT_PIXEL_GIF =
+  'R0lGODlhAQABAAAAACH5BAEKAAEALAAAAAABAAEAAAICTAEAOw==';
 
 function getScore(page, score) {
   return page.getByRole('img', { name: `Trust Score ${score} out of 1,000` });
@@ -38,7 +43,9 @@ async function createCompletedTeam() {
   return team;
 }
 
-test("check 6: marking Completed raises each member's Trust Score by 40", async ({ openApp }) => {
+test("check 6: marking Completed raises each member's Trust Score by 40", async ({
+  openApp,
+}) => {
   const { owner, members, path } = await createTeam();
   const memberPage = await openApp(members[0], '/profile');
   await expect(getScore(memberPage, 0)).toBeVisible();
@@ -54,14 +61,24 @@ test("check 6: marking Completed raises each member's Trust Score by 40", async 
   }
 });
 
-test('check 8: a hidden city is not shown to another member', async ({ openApp }) => {
+test('check 8: a hidden city is not shown to another member', async ({
+  openApp,
+}) => {
   const member = await createMember({ headline: 'Designer', city: 'Malmö' });
-  const otherPage = await openApp(await createMember(), `/members/${member.id}`);
+  const otherPage = await openApp(
+    await createMember(),
+    `/members/${member.id}`,
+  );
   await expect(otherPage.getByText('Designer · Malmö')).toBeVisible();
   const page = await openApp(member, '/settings/privacy');
 
-  const saved = page.waitForResponse(response => response.request().method() === 'PATCH');
-  await page.getByRole('radiogroup', { name: 'City' }).getByRole('radio', { name: 'Hidden' }).click();
+  const saved = page.waitForResponse(
+    response => response.request().method() === 'PATCH',
+  );
+  await page
+    .getByRole('radiogroup', { name: 'City' })
+    .getByRole('radio', { name: 'Hidden' })
+    .click();
   await saved;
   await otherPage.goto(`/members/${member.id}`);
 
@@ -82,20 +99,30 @@ test('Completed opens once, on any device', async ({ openApp }) => {
   await expect(page.getByText('You finished it together')).toHaveCount(0);
 });
 
-test('endorsing stays available from the finished workspace', async ({ openApp }) => {
+test('endorsing stays available from the finished workspace', async ({
+  openApp,
+}) => {
   const { owner, members, path } = await createCompletedTeam();
   const page = await openApp(members[0], `${path}/workspace`);
   await pressButton(page, 'Later');
 
-  await page.getByRole('button', { name: /Endorse/ }).first().click();
-  await page.getByRole('radiogroup', { name: 'Endorse Nadia Okafor' }).getByRole('radio', { name: 'Writing' }).click();
+  await page
+    .getByRole('button', { name: /Endorse/ })
+    .first()
+    .click();
+  await page
+    .getByRole('radiogroup', { name: 'Endorse Nadia Okafor' })
+    .getByRole('radio', { name: 'Writing' })
+    .click();
   await pressButton(page, 'Send 1 endorsement');
   await expect(page.getByText('Endorsement sent')).toBeVisible();
 
   await expect(getScore(await openApp(owner, '/profile'), 45)).toBeVisible();
 });
 
-test('scrubbing the graph shows the score of an earlier day', async ({ openApp }) => {
+test('scrubbing the graph shows the score of an earlier day', async ({
+  openApp,
+}) => {
   const { owner } = await createCompletedTeam();
   const page = await openApp(owner, '/profile');
   const graph = page.getByRole('img', { name: /^Graph of the last 90 days/ });
@@ -114,13 +141,18 @@ test('a chosen photo becomes the avatar', async ({ openApp }) => {
   const fileChooser = page.waitForEvent('filechooser');
 
   await pressButton(page, 'Add a photo');
-  await (await fileChooser).setFiles({
+  await (
+    await fileChooser
+  ).setFiles({
     name: 'photo.gif',
     mimeType: 'image/gif',
     buffer: Buffer.from(TRANSPARENT_PIXEL_GIF, 'base64'),
   });
 
-  await expect(page.locator('img[src*="/avatars/"]').last()).toHaveJSProperty('naturalWidth', 320);
+  await expect(page.locator('img[src*="/avatars/"]').last()).toHaveJSProperty(
+    'naturalWidth',
+    320,
+  );
 });
 
 test('Export my data downloads the profile', async ({ openApp }) => {
@@ -130,14 +162,25 @@ test('Export my data downloads the profile', async ({ openApp }) => {
 
   await page.getByRole('button', { name: /Export my data/ }).click();
 
-  const content = JSON.parse(await readFile(await (await download).path(), 'utf8'));
+  const content = JSON.parse(
+    await readFile(await (await download).path(), 'utf8'),
+  );
   expect(content.profile.email).toBe(member.email);
 });
 
-test('after a deletion the screens that showed the member say "Former member"', async ({ openApp }) => {
+test('after a deletion the screens that showed the member say "Former member"', async ({
+  openApp,
+}) => {
   const { owner, members, path } = await createTeam();
-  await owner.api.post(`${path}/messages`, { clientId: 'welcome', body: 'Welcome, both.' });
-  const thread = await owner.api.post('/threads', { kind: 'question', title: 'How to price it?', body: 'Hourly or fixed?' });
+  await owner.api.post(`${path}/messages`, {
+    clientId: 'welcome',
+    body: 'Welcome, both.',
+  });
+  const thread = await owner.api.post('/threads', {
+    kind: 'question',
+    title: 'How to price it?',
+    body: 'Hourly or fixed?',
+  });
   const page = await openApp(owner, '/settings/delete-account');
 
   await pressButton(page, 'Delete my account');
@@ -155,12 +198,17 @@ test('after a deletion the screens that showed the member say "Former member"', 
     '/activity',
   ]) {
     await otherPage.goto(screenPath);
-    await expect(otherPage.getByText('Former member').filter({ visible: true }).first(), screenPath).toBeVisible();
+    await expect(
+      otherPage.getByText('Former member').filter({ visible: true }).first(),
+      screenPath,
+    ).toBeVisible();
     await expect(otherPage.getByText('Nadia'), screenPath).toHaveCount(0);
   }
 });
 
-test('signing in as another member shows nothing of the last one', async ({ openApp }) => {
+test('signing in as another member shows nothing of the last one', async ({
+  openApp,
+}) => {
   const { owner } = await createCompletedTeam();
   const nextMember = await createMember({ displayName: 'Sam Lee' });
   const page = await openApp(owner, '/profile');
@@ -178,5 +226,7 @@ test('signing in as another member shows nothing of the last one', async ({ open
 
   await expect(page.getByRole('heading', { name: 'Sam Lee' })).toBeVisible();
   await expect(page.getByText(/Nadia|Booking app|in 90 days/)).toHaveCount(0);
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(owner.id);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
+    owner.id,
+  );
 });

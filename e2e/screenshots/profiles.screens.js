@@ -6,14 +6,20 @@ const { captureScreen } = require('./capture');
 
 const TRUST_ROUTE = /\/trust(\?|$)/;
 const PUBLIC_PRIVACY = Object.fromEntries(
-  ['headline', 'bio', 'city', 'skills', 'collaborations', 'endorsements'].map(field => [field, 'public']),
+  ['headline', 'bio', 'city', 'skills', 'collaborations', 'endorsements'].map(
+    field => [field, 'public'],
+  ),
 );
 
 const getGraph = page => page.getByRole('img', { name: /^Graph/ });
-const chooseOption = (page, name) => page.getByRole('radio', { name }).first().click();
+const chooseOption = (page, name) =>
+  page.getByRole('radio', { name }).first().click();
 
 function scrollToText(page, text) {
-  return page.getByText(text, { exact: true }).last().evaluate(element => element.scrollIntoView());
+  return page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate(element => element.scrollIntoView());
 }
 
 test.use({ hasDemoData: true });
@@ -79,7 +85,8 @@ test("another member's profile and its states", async ({ openApp }) => {
 test('new member with the longest text', async ({ openApp }) => {
   const member = await createMember({
     displayName: 'Maximiliana Featherstonehaugh-Cholmondeley of Northumberland',
-    headline: 'Independent consultant for cross-border cooperatives, community energy schemes and very long-running restoration works',
+    headline:
+      'Independent consultant for cross-border cooperatives, community energy schemes and very long-running restoration works',
     city: 'Llanfairpwllgwyngyll',
     skills: ['Participatory budgeting for cooperatives', 'GIS'],
   });
@@ -92,7 +99,9 @@ test('new member with the longest text', async ({ openApp }) => {
 
 test('Completed', async ({ openApp }) => {
   const maya = await signInDemoMember('maya');
-  const { items } = await maya.api.get('/members/me/collaborations?relation=owned');
+  const { items } = await maya.api.get(
+    '/members/me/collaborations?relation=owned',
+  );
   const { id } = items.find(item => item.status === 'in_progress');
   await maya.api.post(`/collaborations/${id}/complete`);
   const page = await openApp(maya, `/collaborations/${id}/completed`);

@@ -59,7 +59,7 @@ export function useOwnTrustEvents(kind) {
     createListOptions(
       ['members', 'me', 'trust-events', { kind }],
       '/members/me/trust-events',
-{ kind },
+      { kind },
     ),
   );
 }

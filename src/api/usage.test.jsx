@@ -21,11 +21,16 @@ test('screen views are sent without the token', async () => {
 
 test('a successful request counts as its action', async () => {
   const { server, user } = await renderApp({ path: 'settings/privacy' });
-  await user.press((await screen.findAllByRole('radio', { name: 'Hidden' }))[0]);
+  await user.press(
+    (await screen.findAllByRole('radio', { name: 'Hidden' }))[0],
+  );
 
   const batch = await waitForBatch(server);
 
-  expect(batch.body.events).toContainEqual({ name: 'change_privacy', count: 1 });
+  expect(batch.body.events).toContainEqual({
+    name: 'change_privacy',
+    count: 1,
+  });
 });
 
 test('every counted request is a route of the API', () => {
@@ -35,7 +40,9 @@ test('every counted request is a route of the API', () => {
     ),
   );
 
-  expect(routes).toEqual(expect.arrayContaining(Object.keys(ACTIONS_BY_REQUEST)));
+  expect(routes).toEqual(
+    expect.arrayContaining(Object.keys(ACTIONS_BY_REQUEST)),
+  );
 });
 
 test("the counted actions are the server's list", () => {

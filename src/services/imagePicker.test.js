@@ -1,10 +1,14 @@
 import { launchImageLibrary } from 'react-native-image-picker';
 import { imagePicker } from './imagePicker';
 
-jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
+jest.mock('react-native-image-picker', () => ({
+  launchImageLibrary: jest.fn(),
+}));
 
 test('the chosen file is read as a Blob', async () => {
-  launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'data:image/jpeg,photo' }] });
+  launchImageLibrary.mockResolvedValue({
+    assets: [{ uri: 'data:image/jpeg,photo' }],
+  });
 
   const photo = await imagePicker.pickPhoto();
 

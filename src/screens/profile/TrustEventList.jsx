@@ -48,7 +48,11 @@ function NoEvents({ kind, onClearKind }) {
     <EmptyState
       {...KIND_STYLES[kind]}
       title={t('points.noneOfKind')}
-      action={{ label: t('actions.clearFilters'), variant: 'secondary', onPress: onClearKind }}
+      action={{
+        label: t('actions.clearFilters'),
+        variant: 'secondary',
+        onPress: onClearKind,
+      }}
     />
   ) : (
     <EmptyState
@@ -70,7 +74,11 @@ export function TrustEventList() {
   const [kind, setKind] = useState(null);
   return (
     <>
-      <View role="radiogroup" aria-label={t('points.tabs.history')} className="pb-1">
+      <View
+        role="radiogroup"
+        aria-label={t('points.tabs.history')}
+        className="pb-1"
+      >
         <ChipScroller>
           {[null, ...ENUMS.TrustEventKind].map(option => (
             <Chip

@@ -22,7 +22,7 @@ const HEIGHT = 104;
 const AXIS_WIDTH = 32;
 // Room for the marker and the tick labels at the edges.
 const INSET = 8;
-const DRAG_THRESHOLD = 6;
+const DRAG_THRESHOLD = 10;
 
 function Gridlines({ ticks, scale, plot }) {
   const { colors } = useTheme();
@@ -140,11 +140,10 @@ export function TrustGraph({
   const markedIndex = selectedIndex ?? lastIndex;
 
   const selectDay = event => onSelectIndex(scale.getNearestIndex(event.x));
-  // A vertical drag fails the gesture, so the screen still scrolls.
+  // Only a horizontal drag activates the gesture, so the screen still scrolls.
   const scrubGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .failOffsetY([-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD])
     .onBegin(selectDay)
     .onUpdate(selectDay)
     .onFinalize(() => onSelectIndex(null));

@@ -27,7 +27,9 @@ test('the last chosen skill is sent', async () => {
   await user.press(await findButton('Send 1 endorsement'));
 
   await screen.findByText('Endorsement sent');
-  expect(server.state.completion.teammates[0].endorsedSkill).toBe('Fundraising');
+  expect(server.state.completion.teammates[0].endorsedSkill).toBe(
+    'Fundraising',
+  );
 });
 
 test('pressing the chosen skill again clears it', async () => {
@@ -40,7 +42,9 @@ test('pressing the chosen skill again clears it', async () => {
 });
 
 test('an endorsed teammate cannot be endorsed again', async () => {
-  await openCompleted({ teammates: [buildTeammate({ endorsedSkill: 'Nursing' })] });
+  await openCompleted({
+    teammates: [buildTeammate({ endorsedSkill: 'Nursing' })],
+  });
 
   expect(await screen.findByText('Endorsed for Nursing')).toBeOnTheScreen();
   expect(screen.queryByRole('radio', { name: 'Fundraising' })).toBeNull();
@@ -51,11 +55,16 @@ test('after a partial failure only the unsent endorsement remains', async () => 
     member: buildMember({ id: 'jun', displayName: 'Jun Watanabe' }),
     suggestedSkills: ['GIS'],
   });
-  const { user, server } = await openCompleted({ teammates: [buildTeammate(), jun] });
-  server.setRoute('POST /collaborations/heat/endorsements', ({ state, body }) => {
-    state.completion.teammates[0].endorsedSkill = body.skill;
-    server.failRoute('POST /collaborations/heat/endorsements', 0);
+  const { user, server } = await openCompleted({
+    teammates: [buildTeammate(), jun],
   });
+  server.setRoute(
+    'POST /collaborations/heat/endorsements',
+    ({ state, body }) => {
+      state.completion.teammates[0].endorsedSkill = body.skill;
+      server.failRoute('POST /collaborations/heat/endorsements', 0);
+    },
+  );
   await user.press(await findSkill('Nursing'));
   await user.press(await findSkill('GIS'));
 

@@ -49,7 +49,9 @@ test('the photo is uploaded without serialization', async () => {
   await user.press(await findButton('Add a photo'));
 
   await findButton('Change photo');
-  const upload = server.requests.find(({ route }) => route === 'PUT /members/me/avatar');
+  const upload = server.requests.find(
+    ({ route }) => route === 'PUT /members/me/avatar',
+  );
   expect(upload.body).toBe(PHOTO);
 });
 
@@ -65,7 +67,10 @@ test('uploading a photo keeps the text being typed', async () => {
 
 test("a refused photo shows the server's reason", async () => {
   const { user, server } = await openEditor();
-  server.failRoute('PUT /members/me/avatar', 413, { code: 'too_large', message: 'That is too large.' });
+  server.failRoute('PUT /members/me/avatar', 413, {
+    code: 'too_large',
+    message: 'That is too large.',
+  });
 
   await user.press(await findButton('Add a photo'));
 
@@ -83,7 +88,9 @@ test('cancelling the picker keeps the current photo', async () => {
 });
 
 test('Remove photo removes it', async () => {
-  const { user } = await openEditor({ member: buildOwnMember({ avatarUrl: '/avatars/old' }) });
+  const { user } = await openEditor({
+    member: buildOwnMember({ avatarUrl: '/avatars/old' }),
+  });
 
   await user.press(await findButton('Remove photo'));
 

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createInMemoryServer } from '../../../dev/testing/inMemoryServer';
-import { buildMemberDetail, buildTrustSummary } from '../../../dev/testing/profiles';
+import {
+  buildMemberDetail,
+  buildTrustSummary,
+} from '../../../dev/testing/profiles';
 import { closeApp, renderApp } from '../../../dev/testing/renderApp';
 
 const findButton = name => screen.findByRole('button', { name });
@@ -37,21 +40,29 @@ test('a falling score shows its loss', async () => {
 test('an endorsed skill appears once, with its count', async () => {
   await renderApp({ path: 'members/nadia' });
 
-  expect(await screen.findByLabelText('Nursing, endorsed 5 times')).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText('Nursing, endorsed 5 times'),
+  ).toBeOnTheScreen();
   expect(screen.queryByText('Nursing')).toBeNull();
 });
 
 test('a completed collaboration shows the role and how long it ran', async () => {
   const completedCollaborations = [buildCompletedCollaboration(1)];
 
-  await renderApp({ path: 'members/nadia', state: { completedCollaborations } });
+  await renderApp({
+    path: 'members/nadia',
+    state: { completedCollaborations },
+  });
 
   expect(await screen.findByText('Researcher · 3 months')).toBeOnTheScreen();
 });
 
 test('See all lists the collaborations beyond the first three', async () => {
   const completedCollaborations = [1, 2, 3, 4].map(buildCompletedCollaboration);
-  const { user } = await renderApp({ path: 'members/nadia', state: { completedCollaborations } });
+  const { user } = await renderApp({
+    path: 'members/nadia',
+    state: { completedCollaborations },
+  });
 
   await user.press(await findButton('See all: Completed collaborations'));
 
@@ -62,17 +73,31 @@ test('private fields leave no empty section', async () => {
   await renderApp({
     path: 'members/nadia',
     state: {
-      memberDetail: buildMemberDetail({ headline: null, bio: null, city: null, skills: null }),
-      trustSummary: buildTrustSummary({ completedCount: null, rolesHeld: null, endorsedSkills: null }),
+      memberDetail: buildMemberDetail({
+        headline: null,
+        bio: null,
+        city: null,
+        skills: null,
+      }),
+      trustSummary: buildTrustSummary({
+        completedCount: null,
+        rolesHeld: null,
+        endorsedSkills: null,
+      }),
     },
   });
 
   await screen.findByText('Nadia Okafor');
-  expect(screen.queryByText(/^(Skills|About|Roles held|Completed)$/)).toBeNull();
+  expect(
+    screen.queryByText(/^(Skills|About|Roles held|Completed)$/),
+  ).toBeNull();
 });
 
 test('a deleted member shows "Former member" without actions', async () => {
-  const memberDetail = buildMemberDetail({ displayName: 'Former member', isDeleted: true });
+  const memberDetail = buildMemberDetail({
+    displayName: 'Former member',
+    isDeleted: true,
+  });
 
   await renderApp({ path: 'members/nadia', state: { memberDetail } });
 
@@ -90,7 +115,9 @@ test('Block asks and then blocks the member', async () => {
   await user.press(await findButton('Block'));
   await user.press(await findButton('Block'));
 
-  expect(await screen.findByText(/You've blocked this member/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/You've blocked this member/),
+  ).toBeOnTheScreen();
 });
 
 test("Share sends the link to the member's page", async () => {
@@ -104,7 +131,11 @@ test("Share sends the link to the member's page", async () => {
 });
 
 test('a new member sees how to earn their first points', async () => {
-  const trustSummary = buildTrustSummary({ firstScore: 0, trustScore: 0, completedCount: 0 });
+  const trustSummary = buildTrustSummary({
+    firstScore: 0,
+    trustScore: 0,
+    completedCount: 0,
+  });
 
   await renderApp({ path: 'profile', state: { trustSummary } });
 
@@ -147,7 +178,9 @@ test('"Where the points came from" explains a rule and its cap', async () => {
 
   await user.press(await findButton('Where the points came from'));
 
-  expect(await screen.findByText('+2 each, up to 20 points in a collaboration')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('+2 each, up to 20 points in a collaboration'),
+  ).toBeOnTheScreen();
 });
 
 test("another member's points have no event history", async () => {
@@ -166,11 +199,16 @@ test("the member's own history names each event's cause", async () => {
     detail: 'Figma',
     endorser: buildMemberDetail(),
   };
-  const { user } = await renderApp({ path: 'members/maya/points', state: { trustEvents: [event] } });
+  const { user } = await renderApp({
+    path: 'members/maya/points',
+    state: { trustEvents: [event] },
+  });
 
   await user.press(await screen.findByRole('radio', { name: 'History' }));
 
-  expect(await screen.findByText('Nadia Okafor endorsed you for Figma')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Nadia Okafor endorsed you for Figma'),
+  ).toBeOnTheScreen();
 });
 
 test('the history is filtered by the chosen kind', async () => {
@@ -180,6 +218,8 @@ test('the history is filtered by the chosen kind', async () => {
   await user.press(await screen.findByRole('radio', { name: 'Upvotes' }));
 
   await findButton('Clear filters');
-  const request = server.requests.findLast(({ route }) => route === 'GET /members/me/trust-events');
+  const request = server.requests.findLast(
+    ({ route }) => route === 'GET /members/me/trust-events',
+  );
   expect(request.query.kind).toBe('upvote_received');
 });

@@ -1,19 +1,30 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { createInMemoryServer } from '../../../dev/testing/inMemoryServer';
 import { buildOwnMember } from '../../../dev/testing/members';
 import { closeApp, renderApp } from '../../../dev/testing/renderApp';
 import { getMemberKey, writeValue } from '../../services/storage';
 
 const findButton = name => screen.findByRole('button', { name });
-const findRequest = (server, route) => server.requests.find(request => request.route === route);
+const findRequest = (server, route) =>
+  server.requests.find(request => request.route === route);
 
 function openSettings(memberOverrides, path = 'settings') {
-  return renderApp({ path, state: { member: buildOwnMember(memberOverrides) } });
+  return renderApp({
+    path,
+    state: { member: buildOwnMember(memberOverrides) },
+  });
 }
 
 async function findCityOption(name) {
-  return within(await screen.findByLabelText('City')).getByRole('radio', { name });
+  return within(await screen.findByLabelText('City')).getByRole('radio', {
+    name,
+  });
 }
 
 test('choosing a visibility saves only that field', async () => {
@@ -21,8 +32,12 @@ test('choosing a visibility saves only that field', async () => {
 
   await user.press(await findCityOption('Hidden'));
 
-  await waitFor(async () => expect(await findCityOption('Hidden')).toBeChecked());
-  expect(findRequest(server, 'PATCH /members/me/privacy').body).toEqual({ city: 'hidden' });
+  await waitFor(async () =>
+    expect(await findCityOption('Hidden')).toBeChecked(),
+  );
+  expect(findRequest(server, 'PATCH /members/me/privacy').body).toEqual({
+    city: 'hidden',
+  });
 });
 
 test('a visibility that fails to save goes back and says so', async () => {
@@ -31,7 +46,9 @@ test('a visibility that fails to save goes back and says so', async () => {
 
   await user.press(await findCityOption('Hidden'));
 
-  expect(await screen.findByText("Not saved. You're offline")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Not saved. You're offline"),
+  ).toBeOnTheScreen();
   expect(await findCityOption('Members')).toBeChecked();
 });
 
@@ -59,12 +76,17 @@ test('the appearance survives a restart', async () => {
 test.each([
   [true, 1],
   [false, 0],
-])('with isModerator %s there are %i moderation rows', async (isModerator, expectedCount) => {
-  await openSettings({ isModerator });
+])(
+  'with isModerator %s there are %i moderation rows',
+  async (isModerator, expectedCount) => {
+    await openSettings({ isModerator });
 
-  await findButton('Blocked members');
-  expect(screen.queryAllByText('Moderation queue')).toHaveLength(expectedCount);
-});
+    await findButton('Blocked members');
+    expect(screen.queryAllByText('Moderation queue')).toHaveLength(
+      expectedCount,
+    );
+  },
+);
 
 test('Export my data opens the download link', async () => {
   const { user, services } = await openSettings();
@@ -72,7 +94,9 @@ test('Export my data opens the download link', async () => {
   await user.press(await findButton(/Export my data/));
 
   await waitFor(() =>
-    expect(services.sharing.openUrl).toHaveBeenCalledWith('http://api.test/exports/token'),
+    expect(services.sharing.openUrl).toHaveBeenCalledWith(
+      'http://api.test/exports/token',
+    ),
   );
 });
 
@@ -81,16 +105,24 @@ test("Contact support writes to the server's address", async () => {
 
   await user.press(await findButton('Contact support'));
 
-  await waitFor(() => expect(services.sharing.openUrl).toHaveBeenCalledWith('mailto:help@example.com'));
+  await waitFor(() =>
+    expect(services.sharing.openUrl).toHaveBeenCalledWith(
+      'mailto:help@example.com',
+    ),
+  );
 });
 
 test('without a mail app the support address is shown', async () => {
   const { user, services } = await openSettings();
-  services.sharing.openUrl.mockRejectedValue(new Error('No handler for mailto:'));
+  services.sharing.openUrl.mockRejectedValue(
+    new Error('No handler for mailto:'),
+  );
 
   await user.press(await findButton('Contact support'));
 
-  expect(await screen.findByText(/Write to help@example.com/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/Write to help@example.com/),
+  ).toBeOnTheScreen();
 });
 
 test('other devices are signed out after confirming', async () => {
@@ -104,13 +136,21 @@ test('other devices are signed out after confirming', async () => {
 });
 
 test('a member without a password sets one without the current one', async () => {
-  const { user, server } = await openSettings({ hasPassword: false }, 'settings/password');
+  const { user, server } = await openSettings(
+    { hasPassword: false },
+    'settings/password',
+  );
 
-  await user.paste(await screen.findByLabelText('New password'), 'correct horse');
+  await user.paste(
+    await screen.findByLabelText('New password'),
+    'correct horse',
+  );
   await user.press(await findButton('Save password'));
 
   await screen.findByText('Password saved');
-  expect(findRequest(server, 'PUT /auth/password').body).toEqual({ password: 'correct horse' });
+  expect(findRequest(server, 'PUT /auth/password').body).toEqual({
+    password: 'correct horse',
+  });
 });
 
 test('a wrong current password shows its error', async () => {
@@ -120,11 +160,16 @@ test('a wrong current password shows its error', async () => {
     fields: { currentPassword: "That isn't your current password." },
   });
 
-  await user.paste(await screen.findByLabelText('Current password'), 'wrong horse');
+  await user.paste(
+    await screen.findByLabelText('Current password'),
+    'wrong horse',
+  );
   await user.paste(screen.getByLabelText('New password'), 'correct horse');
   await user.press(await findButton('Save password'));
 
-  expect(await screen.findByText("That isn't your current password.")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("That isn't your current password."),
+  ).toBeOnTheScreen();
 });
 
 test('signing out with an empty queue does not ask', async () => {
@@ -142,18 +187,24 @@ test('signing out with a queued item asks first', async () => {
     payload: { collaborationId: 'heat', clientId: 'client', body: 'Hello' },
     text: 'Hello',
   };
-  await writeValue(getMemberKey('maya', 'queue'), { version: 1, items: [item] });
+  await writeValue(getMemberKey('maya', 'queue'), {
+    version: 1,
+    items: [item],
+  });
   const server = createInMemoryServer();
   server.socket.failHandshakes(0);
   const { user } = await renderApp({ path: 'settings', server });
 
   await user.press(await findButton('Sign out'));
 
-  expect(await screen.findByText(/1 task or message hasn't been sent/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/1 task or message hasn't been sent/),
+  ).toBeOnTheScreen();
 });
 
 describe('Delete account', () => {
-  const openDeletion = overrides => openSettings(overrides, 'settings/delete-account');
+  const openDeletion = overrides =>
+    openSettings(overrides, 'settings/delete-account');
 
   async function confirmDeletion(user) {
     await user.press(await findButton('Delete my account'));
@@ -163,17 +214,25 @@ describe('Delete account', () => {
   test('warns a subscriber that the store keeps billing', async () => {
     await openDeletion({ plan: 'pro' });
 
-    expect(await screen.findByText(/^Your app store keeps billing you/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^Your app store keeps billing you/),
+    ).toBeOnTheScreen();
   });
 
   test('sends the choice to erase text', async () => {
     const { user, server } = await openDeletion();
-    fireEvent(await screen.findByLabelText('Also erase what I wrote'), 'valueChange', true);
+    fireEvent(
+      await screen.findByLabelText('Also erase what I wrote'),
+      'valueChange',
+      true,
+    );
 
     await confirmDeletion(user);
 
     await findButton('Sign in');
-    expect(findRequest(server, 'DELETE /members/me').query).toEqual({ eraseText: true });
+    expect(findRequest(server, 'DELETE /members/me').query).toEqual({
+      eraseText: true,
+    });
   });
 
   test("removes the member's data from the phone", async () => {
