@@ -93,9 +93,9 @@ test('Detail for a visitor', async ({ openApp }) => {
   );
 
   const missingId = '00000000-0000-4000-8000-000000000000';
-  await page.goto(`/collaborations/${missingId}`);
-  await page.getByText('Nothing here').waitFor();
-  await captureScreen(page, 'detail-not-found');
+  const missingPage = await openApp(maya, `/collaborations/${missingId}`);
+  await missingPage.getByText('Nothing here').waitFor();
+  await captureScreen(missingPage, 'detail-not-found');
 });
 
 test('Detail for an applicant, with the longest text', async ({ openApp }) => {

@@ -47,7 +47,7 @@ async def list_seats(db: Transaction, collaboration_id: UUID, viewer_id: UUID) -
             Membership.collaboration_id == collaboration_id,
             Membership.status == MembershipStatus.ACTIVE,
         )
-        .order_by(Membership.joined_at)
+        .order_by(Membership.joined_at, Membership.id)
     )
     return [Seat(*row) for row in rows]
 

@@ -48,7 +48,7 @@ IDS_BY_RELATION: dict[CollaborationRelation, Select[tuple[UUID]]] = {
 OTHER_MEMBER_IDS = (
     select(Membership.member_id)
     .where(IS_SEAT_OF_ROW, Membership.member_id != MEMBER_ID)
-    .order_by(Membership.joined_at)
+    .order_by(Membership.joined_at, Membership.id)
     .limit(MAX_TEAMMATES)
 )
 OVERVIEW_ROWS = select(

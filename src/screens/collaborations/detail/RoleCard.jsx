@@ -73,6 +73,7 @@ function RoleAction({ collaboration, role, onApply }) {
       isCompact
       variant={isRepeat ? 'secondary' : 'primary'}
       label={t(isRepeat ? 'role.applyAgain' : 'role.apply')}
+      accessibilityHint={role.name}
       onPress={onApply}
     />
   );

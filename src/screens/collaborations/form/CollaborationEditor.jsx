@@ -10,6 +10,7 @@ import { setFormValues } from './formValues';
 import { STEPS } from './steps';
 import { UnsavedWorkGuard } from './UnsavedWorkGuard';
 import { useSaveValues } from './useSaveValues';
+import { restoreChanges } from './useUnsavedWork';
 
 const Stack = createNativeStackNavigator();
 
@@ -32,7 +33,10 @@ export function CollaborationEditor({ collaboration, unsavedWork }) {
     unsavedWork?.clientId,
   );
   const [form] = useState(() =>
-    createFilledForm({ ...saved.values, ...unsavedWork?.changes }),
+    createFilledForm({
+      ...saved.values,
+      ...(unsavedWork && restoreChanges(unsavedWork, collaboration)),
+    }),
   );
   const [isRestored, setIsRestored] = useState(Boolean(unsavedWork));
   const isDraft = !collaboration || collaboration.status === 'draft';

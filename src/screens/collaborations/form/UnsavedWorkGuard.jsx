@@ -4,9 +4,8 @@ import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ActionSheet } from '../../../components/controls/OverflowMenu';
-import { pickChanges } from './formValues';
 import { useFormValues } from './useFormValues';
-import { useUnsavedWork } from './useUnsavedWork';
+import { buildUnsavedWork, useUnsavedWork } from './useUnsavedWork';
 
 /** Stores each change on the phone, and asks what to do with the changes on leaving. */
 export function UnsavedWorkGuard({ saved }) {
@@ -16,12 +15,7 @@ export function UnsavedWorkGuard({ saved }) {
   const values = useFormValues();
   const { saveDraft: storeWork } = useUnsavedWork(saved.id);
   const [leaveAction, setLeaveAction] = useState(null);
-  const work = useMemo(() => {
-    const changes = pickChanges(values, saved.values);
-    return Object.keys(changes).length > 0
-      ? { clientId: saved.clientId, changes }
-      : undefined;
-  }, [values, saved]);
+  const work = useMemo(() => buildUnsavedWork(values, saved), [values, saved]);
 
   useEffect(() => {
     storeWork(work);

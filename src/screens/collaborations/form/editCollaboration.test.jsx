@@ -8,7 +8,7 @@ import {
   buildDetail,
   buildOwnedDetail,
 } from '../../../../dev/testing/collaborations';
-import { renderApp } from '../../../../dev/testing/renderApp';
+import { closeApp, renderApp } from '../../../../dev/testing/renderApp';
 
 const UPDATE_ROUTE = 'PATCH /collaborations/clinics';
 
@@ -66,6 +66,23 @@ test('milestones outside the dates can be spaced evenly', async () => {
 
   expect(listBodies(server, UPDATE_ROUTE)).toMatchObject([
     { milestones: [{ dueDate: '2027-03-11' }, { dueDate: '2027-03-21' }] },
+  ]);
+});
+
+test('restored changes keep a milestone that was added in the workspace', async () => {
+  const pilot = { id: 'pilot', title: 'Pilot', dueDate: '2027-03-01' };
+  const launch = { id: 'launch', title: 'Launch', dueDate: '2027-04-01' };
+  const { user, server } = await renderStep(4, { milestones: [pilot] });
+  await pressButton(user, /^Pilot/);
+  await user.paste(screen.getByLabelText('Milestone'), 'First pilot');
+  await closeApp();
+  server.state.collaborationDetails[0].milestones.push(launch);
+
+  await renderForm({ server, path: 'collaboration-form/clinics' });
+  await pressButton(user, 'Save');
+
+  expect(listBodies(server, UPDATE_ROUTE)).toEqual([
+    { milestones: [{ ...pilot, title: 'First pilot' }, launch] },
   ]);
 });
 
