@@ -120,8 +120,12 @@ test('longest text', async ({ openApp }) => {
     await createMember({ skills, interests: topics, city }),
   );
   await waitForHeading(page, 'Recommended for you');
-  await page.getByText('20 seats open').scrollIntoViewIfNeeded();
+  await page.getByRole('searchbox').fill('solar');
+  await waitForHeading(page, 'Results');
   await captureScreen(page, 'discover-long-text');
+
+  await pressButton(page, 'Clear filters');
+  await captureScreen(page, 'discover-one-recommendation');
 
   await pressButton(page, 'See all');
   await captureScreen(page, 'discover-recommendations-long-text');

@@ -10,7 +10,7 @@ from teamwright.members.models import Member
 from teamwright.tags.models import Tag
 
 RECENT_LISTING_COUNT = 500
-SUGGESTION_COUNT = 4
+SUGGESTION_COUNT = 3
 
 
 async def list_missing_tags(

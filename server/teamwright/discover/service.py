@@ -23,6 +23,7 @@ from teamwright.discover.schemas import (
     Recommendation,
     RecommendedCollaboration,
 )
+from teamwright.discover.scoring import CURRENT_TIME, build_viewer_parameters
 from teamwright.members.models import Member
 from teamwright.members.visibility import SUMMARY_COLUMNS, build_member_summary
 from teamwright.pagination import Page, PageRequest
@@ -37,7 +38,7 @@ CARD_ROWS = (
         ListingDocument.published_at,
         ListingDocument.open_seats,
         ListingDocument.open_skills.label("skills"),
-        func.coalesce(ListingDocument.pro_until > func.now(), False).label("is_pro"),
+        func.coalesce(ListingDocument.pro_until > CURRENT_TIME, False).label("is_pro"),
         Collaboration.title,
         Collaboration.type,
         Collaboration.model,
@@ -64,10 +65,11 @@ OPEN_ROLES = (
 )
 
 
-async def load_card_fields(db: Transaction, ranked_page: RankedPage) -> list[SimpleNamespace]:
+async def load_card_fields(db: Transaction, viewer: Member, ranked_page: RankedPage) -> list[SimpleNamespace]:
     """Return the fields in rank order, without a collaboration that closed since the ranking."""
     scores_by_id = {collaboration_id: score for score, _, collaboration_id in ranked_page.rows}
-    result = await db.execute(CARD_ROWS, {PAGE_IDS.key: list(scores_by_id)})
+    parameters = build_viewer_parameters(viewer) | {PAGE_IDS.key: list(scores_by_id)}
+    result = await db.execute(CARD_ROWS, parameters)
     names = list(result.keys())
     fields_by_id = {}
     for row in result.all():
@@ -111,7 +113,8 @@ async def list_cards(
     db: Transaction, viewer: Member, filters: ListingFilters, page: PageRequest
 ) -> Page[CollaborationCard]:
     ranked_page = await rank_listings(db, viewer, filters, page)
-    cards = [build_card(viewer, fields) for fields in await load_card_fields(db, ranked_page)]
+    card_fields = await load_card_fields(db, viewer, ranked_page)
+    cards = [build_card(viewer, fields) for fields in card_fields]
     return Page[CollaborationCard](items=cards, next_cursor=ranked_page.next_cursor)
 
 
@@ -119,7 +122,7 @@ async def list_recommendations(
     db: Transaction, viewer: Member, page: PageRequest
 ) -> Page[Recommendation]:
     ranked_page = await rank_recommendations(db, viewer, page)
-    cards = await load_card_fields(db, ranked_page)
+    cards = await load_card_fields(db, viewer, ranked_page)
     roles_by_id = await load_open_roles(db, [fields.id for fields in cards])
     items = [
         build_recommendation(viewer, fields, roles_by_id[fields.id])

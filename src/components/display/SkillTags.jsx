@@ -4,6 +4,8 @@ import { Tag, TagRow } from './Tag';
 
 // Extends a 24 dp tag to a 44 dp touch target.
 const HIT_SLOP = { top: 10, bottom: 10, left: 3, right: 3 };
+// About what fits on one line of a card, beside the count of the rest.
+const LINE_CHARACTER_COUNT = 24;
 
 function SkillTag({ skill, isMatched, onPress }) {
   const { t } = useTranslation('discover');
@@ -32,18 +34,33 @@ function SkillTag({ skill, isMatched, onPress }) {
   );
 }
 
-/** Shows `matchedSkills` first and ticked. Skills beyond `maxCount` are counted. */
+/** An unmatched skill is shown only if it is the first or fits on the line. */
+function abbreviateSkills(skills, matchedSkills, maxCount) {
+  return skills
+    .slice(0, maxCount)
+    .filter(
+      (skill, index) =>
+        index === 0 ||
+        matchedSkills.includes(skill) ||
+        skills.slice(0, index + 1).join('').length <= LINE_CHARACTER_COUNT,
+    );
+}
+
+/** Shows `matchedSkills` first and ticked. With `maxCount`, the rest are only counted. */
 export function SkillTags({
   skills,
   matchedSkills = [],
-  maxCount = Infinity,
+  maxCount,
   onPressSkill,
 }) {
   const isMatched = skill => matchedSkills.includes(skill);
-  const shownSkills = [
+  const sortedSkills = [
     ...skills.filter(isMatched),
     ...skills.filter(skill => !isMatched(skill)),
-  ].slice(0, maxCount);
+  ];
+  const shownSkills = maxCount
+    ? abbreviateSkills(sortedSkills, matchedSkills, maxCount)
+    : sortedSkills;
   const hiddenCount = skills.length - shownSkills.length;
 
   if (skills.length === 0) {

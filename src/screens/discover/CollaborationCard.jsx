@@ -20,13 +20,29 @@ function TermsLine({ collaboration }) {
   return (
     <View className="min-h-6 flex-row items-center gap-1.5">
       <Icon name={icon} size={16} color={tone} />
-      <Text variant="label" color={tone} numberOfLines={2} className="flex-1">
-        {summarizeTerms(collaboration)}
-      </Text>
+      <View className="flex-1">
+        <Text variant="label" color={tone} numberOfLines={2}>
+          {summarizeTerms(collaboration)}
+        </Text>
+      </View>
       {isOwn && <Tag label={t('card.own')} />}
       {!isOwn && matchReasons?.strength && (
         <Tag tone="primary" label={t(`match.${matchReasons.strength}`)} />
       )}
+    </View>
+  );
+}
+
+function TitleLine({ collaboration: { title, isPro } }) {
+  const { t } = useTranslation('discover');
+  return (
+    <View className="mt-1 flex-row items-start gap-1.5">
+      <View className="flex-1">
+        <Text variant="heading" numberOfLines={3}>
+          {title}
+        </Text>
+      </View>
+      {isPro && <Tag tone="accent" label={t('card.pro')} />}
     </View>
   );
 }
@@ -47,13 +63,12 @@ function OtherReasons({ reasons }) {
   return text ? <ReasonLine text={text} /> : null;
 }
 
-function CardFooter({ collaboration: { owner, isPro, openSeats } }) {
+function CardFooter({ collaboration: { owner, openSeats } }) {
   const { t } = useTranslation('discover');
   return (
-    <View className="-mb-3 flex-row items-center gap-2 border-t border-border pt-0.5">
+    <View className="-mb-3 flex-row items-center justify-between gap-2 border-t border-border pt-0.5">
       <MemberByline member={owner} />
-      {isPro && <Tag tone="accent" label={t('card.pro')} />}
-      <Text variant="caption" color="muted" className="grow text-right">
+      <Text variant="caption" color="muted" className="shrink-0">
         {t('card.openSeats', { count: openSeats })}
       </Text>
     </View>
@@ -66,7 +81,7 @@ function CardFooter({ collaboration: { owner, isPro, openSeats } }) {
  */
 export const CollaborationCard = memo(
   ({ collaboration, onPress, onPressSkill }) => {
-    const { id, title, need, skills, isOwn, matchReasons } = collaboration;
+    const { id, need, skills, isOwn, matchReasons } = collaboration;
     const reasons = isOwn ? undefined : matchReasons;
     return (
       <Card>
@@ -77,9 +92,7 @@ export const CollaborationCard = memo(
           className="-mx-4 -mb-2.5 -mt-4 gap-1 px-4 pb-2.5 pt-4 active:opacity-60"
         >
           <TermsLine collaboration={collaboration} />
-          <Text variant="heading" numberOfLines={3} className="mt-1">
-            {title}
-          </Text>
+          <TitleLine collaboration={collaboration} />
           {Boolean(need) && (
             <Text color="muted" numberOfLines={2}>
               {need}

@@ -6,14 +6,11 @@ export function ReasonLine({ text, numberOfLines = 2 }) {
   return (
     <View className="mt-1 flex-row gap-1.5">
       <Icon name="creation" size={16} color="primary" />
-      <Text
-        variant="tag"
-        color="primary"
-        numberOfLines={numberOfLines}
-        className="flex-1"
-      >
-        {text}
-      </Text>
+      <View className="flex-1">
+        <Text variant="tag" color="primary" numberOfLines={numberOfLines}>
+          {text}
+        </Text>
+      </View>
     </View>
   );
 }

@@ -15,6 +15,9 @@ function RoleButton({ recommendation, isCompact, children }) {
   const { id, role, collaboration, matchReasons } = recommendation;
   const openCollaboration = useOpenCollaboration();
   const numberOfLines = isCompact ? 1 : 3;
+  const { skills, goals } = matchReasons;
+  // One line holds two kinds of reason.
+  const omitsInterests = isCompact && skills.length > 0 && goals.length > 0;
   return (
     <Pressable
       role="button"
@@ -36,7 +39,7 @@ function RoleButton({ recommendation, isCompact, children }) {
       </View>
       {children}
       <ReasonLine
-        text={summarizeRecommendation(matchReasons)}
+        text={summarizeRecommendation(omitsInterests ? { ...matchReasons, interests: [] } : matchReasons)}
         numberOfLines={numberOfLines}
       />
     </Pressable>
@@ -78,7 +81,6 @@ export function RecommendationCard({ recommendation, onDismiss }) {
     summarizeTerms(collaboration),
     role.hoursPerWeek &&
       t('recommendations.hours', { count: role.hoursPerWeek }),
-    t('card.openSeats', { count: role.seats - role.filled }),
   ];
   return (
     <Card>

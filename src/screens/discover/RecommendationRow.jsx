@@ -16,10 +16,11 @@ export function RecommendationRow({ recommendations }) {
   const { t } = useTranslation('discover');
   const navigation = useNavigation();
   const dismissRecommendation = useDismissWithUndo();
-  const tileWidth = Math.min(
-    MAX_TILE_WIDTH,
-    useWindowDimensions().width - GUTTER - GAP - NEXT_TILE_WIDTH,
-  );
+  const { width } = useWindowDimensions();
+  const tileWidth =
+    recommendations.length === 1
+      ? width - 2 * GUTTER
+      : Math.min(MAX_TILE_WIDTH, width - GUTTER - GAP - NEXT_TILE_WIDTH);
 
   if (recommendations.length === 0) {
     return null;

@@ -1,11 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/display/Icon';
 import { IconTile } from '../../components/display/IconTile';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { TYPE_STYLES } from '../../constants/collaborations';
 
+// In a shorter window, the illustration would push the Start button out of view.
+const MIN_WINDOW_HEIGHT = 640;
+
 function TeamIllustration() {
+  if (useWindowDimensions().height < MIN_WINDOW_HEIGHT) {
+    return null;
+  }
   return (
     <View aria-hidden className="flex-row items-center">
       <View style={styles.leftTile}>

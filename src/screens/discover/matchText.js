@@ -27,12 +27,12 @@ export function describeMatch({ skills, interests, sameCity, remote }) {
   return `${sentence[0].toUpperCase()}${sentence.slice(1)}.`;
 }
 
-/** "Figma, UX research · Start a business" */
+/** "Figma, UX research · Start a business · Cycling" */
 export function summarizeRecommendation({ skills, interests, goals }) {
   return [
     skills.join(', '),
-    interests.join(', '),
     goals.length > 0 && t(`goals.${goals[0]}`),
+    interests.join(', '),
   ]
     .filter(Boolean)
     .join(' · ');
