@@ -12,15 +12,37 @@ const MAX_TILE_WIDTH = 320;
 // How much of the next tile shows, to signal that the row scrolls.
 const NEXT_TILE_WIDTH = 52;
 
+function TileCarousel({ recommendations, onDismiss }) {
+  const tileWidth = Math.min(
+    MAX_TILE_WIDTH,
+    useWindowDimensions().width - GUTTER - GAP - NEXT_TILE_WIDTH,
+  );
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      snapToInterval={tileWidth + GAP}
+      decelerationRate="fast"
+      className="-mx-5"
+    >
+      <View className="flex-row gap-3 px-5">
+        {recommendations.slice(0, MAX_TILE_COUNT).map(recommendation => (
+          <RecommendationTile
+            key={recommendation.id}
+            recommendation={recommendation}
+            width={tileWidth}
+            onDismiss={onDismiss}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
 export function RecommendationRow({ recommendations }) {
   const { t } = useTranslation('discover');
   const navigation = useNavigation();
   const dismissRecommendation = useDismissWithUndo();
-  const { width } = useWindowDimensions();
-  const tileWidth =
-    recommendations.length === 1
-      ? width - 2 * GUTTER
-      : Math.min(MAX_TILE_WIDTH, width - GUTTER - GAP - NEXT_TILE_WIDTH);
 
   if (recommendations.length === 0) {
     return null;
@@ -34,24 +56,17 @@ export function RecommendationRow({ recommendations }) {
           onPress={() => navigation.navigate('Recommendations')}
         />
       </SectionHeader>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        snapToInterval={tileWidth + GAP}
-        decelerationRate="fast"
-        className="-mx-5"
-      >
-        <View className="flex-row gap-3 px-5">
-          {recommendations.slice(0, MAX_TILE_COUNT).map(recommendation => (
-            <RecommendationTile
-              key={recommendation.id}
-              recommendation={recommendation}
-              width={tileWidth}
-              onDismiss={dismissRecommendation}
-            />
-          ))}
-        </View>
-      </ScrollView>
+      {recommendations.length === 1 ? (
+        <RecommendationTile
+          recommendation={recommendations[0]}
+          onDismiss={dismissRecommendation}
+        />
+      ) : (
+        <TileCarousel
+          recommendations={recommendations}
+          onDismiss={dismissRecommendation}
+        />
+      )}
     </View>
   );
 }
