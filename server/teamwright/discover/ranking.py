@@ -6,21 +6,23 @@ from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, bindparam, select, tuple_
+from sqlalchemy import Row, Select, bindparam, select, tuple_
 
-from teamwright.collaborations.listing_models import Listing, ListingColumns, ListingDocument
-from teamwright.collaborations.matching import PRO_POINTS, SKILL_POINTS
+from teamwright.collaborations.listing_models import Listing, ListingDocument
+from teamwright.collaborations.matching import PRO_POINTS
 from teamwright.context import Transaction
 from teamwright.discover.filters import ListingFilters, build_filter_conditions
 from teamwright.discover.scoring import (
     CURRENT_TIME,
+    VIEWER_INTEREST_IDS,
     VIEWER_SKILL_IDS,
     award_points,
+    build_score,
     build_viewer_parameters,
+    compute_once,
     count_shared_ids,
-    inline_integer,
+    is_reachable,
     is_visible_to_viewer,
-    score_interests_and_location,
 )
 from teamwright.members.models import Member
 from teamwright.pagination import PageRequest, decode_cursor, encode_cursor
@@ -33,17 +35,10 @@ class RankedPage(NamedTuple):
     next_cursor: str | None
 
 
-def select_scores(table: type[ListingColumns], score: ColumnElement[int]) -> Select[Any]:
-    return select(score.label("score"), table.published_at, table.collaboration_id).where(
-        is_visible_to_viewer(table)
-    )
-
-
 def select_page(scores: Select[Any], has_cursor: bool) -> Select[Any]:
-    """Order and limit a statement from `select_scores`."""
+    """Order and limit a statement that selects `(score, published_at, collaboration_id)`."""
     if has_cursor:
-        # OFFSET 0 keeps the planner from inlining the score, and so from computing it twice.
-        columns = scores.offset(inline_integer(0)).subquery().columns
+        columns = compute_once(scores).columns
         boundary = (
             bindparam(name, type_=column.type)
             for name, column in zip(CURSOR_TYPES, columns, strict=True)
@@ -70,13 +65,15 @@ async def fetch_ranked_page(
 @cache
 def build_ranking_statement(filter_names: tuple[str, ...], has_cursor: bool) -> Select[Any]:
     table = ListingDocument if "search_query" in filter_names else Listing
-    score = (
-        SKILL_POINTS * count_shared_ids(table.open_skill_ids, VIEWER_SKILL_IDS)
-        + score_interests_and_location(table)
-        + award_points(PRO_POINTS, table.pro_until > CURRENT_TIME)
-    )
+    score = build_score(
+        count_shared_ids(table.open_skill_ids, VIEWER_SKILL_IDS),
+        count_shared_ids(table.topic_ids, VIEWER_INTEREST_IDS),
+        is_reachable(table),
+    ) + award_points(PRO_POINTS, table.pro_until > CURRENT_TIME)
     conditions = build_filter_conditions(table)
-    scores = select_scores(table, score).where(*(conditions[name] for name in filter_names))
+    scores = select(score.label("score"), table.published_at, table.collaboration_id).where(
+        is_visible_to_viewer(table), *(conditions[name] for name in filter_names)
+    )
     return select_page(scores, has_cursor)
 
 

@@ -7,6 +7,7 @@ from sqlalchemy import (
     ColumnElement,
     CompoundSelect,
     Select,
+    Subquery,
     Text,
     any_,
     bindparam,
@@ -19,20 +20,23 @@ from sqlalchemy.dialects.postgresql import ARRAY
 
 from teamwright.applications.models import Application
 from teamwright.collaborations.listing_models import MAX_ROLES, Listing
-from teamwright.collaborations.matching import FAVORED_BY_GOAL, GOAL_POINTS, SKILL_POINTS
+from teamwright.collaborations.matching import FAVORED_BY_GOAL, GOAL_POINTS
 from teamwright.collaborations.models import Membership
 from teamwright.context import Transaction
 from teamwright.discover.models import Dismissal
-from teamwright.discover.ranking import RankedPage, fetch_ranked_page, select_page, select_scores
+from teamwright.discover.ranking import RankedPage, fetch_ranked_page, select_page
 from teamwright.discover.scoring import (
     VIEWER_ID,
     VIEWER_INTEREST_IDS,
     VIEWER_SKILL_IDS,
     award_points,
+    build_score,
     build_viewer_parameters,
+    compute_once,
     count_shared_ids,
     inline_integer,
-    score_interests_and_location,
+    is_reachable,
+    is_visible_to_viewer,
 )
 from teamwright.members.models import Member
 from teamwright.pagination import PageRequest
@@ -51,41 +55,50 @@ def select_known_ids() -> CompoundSelect[Any]:
     )
 
 
-def count_best_role_skills() -> ColumnElement[int]:
-    """The most skills that the viewer shares with any one role that has a free seat."""
-    # One term per role costs half of what a subquery over the roles does.
-    role_counts = (
-        case(
-            (
-                Listing.open_role_count >= index,
-                count_shared_ids(Listing.role_skill_ids[index:index], VIEWER_SKILL_IDS),
-            )
+def select_candidates() -> Subquery:
+    """Select what each listing shares with the viewer, over all of its roles with a free seat."""
+    fits_goal = (Listing.type == any_(FAVORED_VALUES)) | (Listing.model == any_(FAVORED_VALUES))
+    return compute_once(
+        select(
+            Listing.published_at,
+            Listing.collaboration_id,
+            Listing.open_role_count,
+            Listing.role_skill_ids,
+            count_shared_ids(Listing.open_skill_ids, VIEWER_SKILL_IDS).label("skill_count"),
+            count_shared_ids(Listing.topic_ids, VIEWER_INTEREST_IDS).label("interest_count"),
+            is_reachable(Listing).label("is_reachable"),
+            fits_goal.label("fits_goal"),
+        ).where(
+            is_visible_to_viewer(Listing),
+            Listing.open_role_count > 0,
+            Listing.owner_id != VIEWER_ID,
+            Listing.collaboration_id.not_in(select_known_ids()),
         )
-        for index in map(inline_integer, range(1, MAX_ROLES + 1))
     )
-    # Most listings share fewer than two skills over all their roles, which settles the count.
-    return case(
-        *((inline_integer(count), inline_integer(count)) for count in (0, 1)),
-        value=count_shared_ids(Listing.open_skill_ids, VIEWER_SKILL_IDS),
-        else_=func.greatest(*role_counts),
-    )
+
+
+def count_best_role_skills(candidates: Subquery) -> ColumnElement[int]:
+    """The most skills that the viewer shares with any one role."""
+    columns = candidates.columns
+    # Nested terms, one per role, cost half of what a subquery over the roles does.
+    best_count: ColumnElement[int] = inline_integer(0)
+    for index in map(inline_integer, range(MAX_ROLES, 0, -1)):
+        role_count = count_shared_ids(columns.role_skill_ids[index:index], VIEWER_SKILL_IDS)
+        best_count = case((columns.open_role_count >= index, func.greatest(role_count, best_count)))
+    # For most listings, the count over all roles is also the count of one role.
+    is_settled = (columns.skill_count <= 1) | (columns.open_role_count == 1)
+    return case((is_settled, columns.skill_count), else_=best_count)
 
 
 @cache
 def build_recommendation_statement(has_cursor: bool) -> Select[Any]:
-    fits_goal = (Listing.type == any_(FAVORED_VALUES)) | (Listing.model == any_(FAVORED_VALUES))
-    shares_skill = Listing.open_skill_ids.bool_op("&&")(VIEWER_SKILL_IDS)
-    shares_interest = Listing.topic_ids.bool_op("&&")(VIEWER_INTEREST_IDS)
-    has_free_seat = Listing.open_role_count > 0
-    score = (
-        SKILL_POINTS * count_best_role_skills()
-        + score_interests_and_location(Listing)
-        + award_points(GOAL_POINTS, fits_goal)
-    )
-    scores = select_scores(Listing, score).where(
-        shares_skill | (fits_goal & shares_interest & has_free_seat),
-        Listing.owner_id != VIEWER_ID,
-        Listing.collaboration_id.not_in(select_known_ids()),
+    candidates = select_candidates()
+    columns = candidates.columns
+    score = build_score(
+        count_best_role_skills(candidates), columns.interest_count, columns.is_reachable
+    ) + award_points(GOAL_POINTS, columns.fits_goal)
+    scores = select(score.label("score"), columns.published_at, columns.collaboration_id).where(
+        (columns.skill_count > 0) | (columns.fits_goal & (columns.interest_count > 0))
     )
     return select_page(scores, has_cursor)
 

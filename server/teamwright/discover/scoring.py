@@ -10,7 +10,9 @@ from sqlalchemy import (
     ColumnElement,
     DateTime,
     Integer,
+    Select,
     SQLColumnExpression,
+    Subquery,
     Text,
     Uuid,
     and_,
@@ -22,7 +24,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from teamwright.collaborations.listing_models import ListingColumns
-from teamwright.collaborations.matching import INTEREST_POINTS, LOCATION_POINTS
+from teamwright.collaborations.matching import INTEREST_POINTS, LOCATION_POINTS, SKILL_POINTS
 from teamwright.database import get_current_time
 from teamwright.members.blocks import select_blocked_ids
 from teamwright.members.models import Member
@@ -60,11 +62,26 @@ def award_points(points: int, condition: ColumnElement[bool]) -> ColumnElement[i
     return case((condition, inline_integer(points)), else_=inline_integer(0))
 
 
-def score_interests_and_location(table: type[ListingColumns]) -> ColumnElement[int]:
+def is_reachable(table: type[ListingColumns]) -> ColumnElement[bool]:
+    return table.remote | (table.city_key == VIEWER_CITY_KEY)
+
+
+def build_score(
+    skill_count: ColumnElement[int],
+    interest_count: ColumnElement[int],
+    has_location_match: ColumnElement[bool],
+) -> ColumnElement[int]:
     """The part of the score that Discover and recommendations have in common."""
-    interest_count = count_shared_ids(table.topic_ids, VIEWER_INTEREST_IDS)
-    is_reachable = table.remote | (table.city_key == VIEWER_CITY_KEY)
-    return INTEREST_POINTS * interest_count + award_points(LOCATION_POINTS, is_reachable)
+    return (
+        SKILL_POINTS * skill_count
+        + INTEREST_POINTS * interest_count
+        + award_points(LOCATION_POINTS, has_location_match)
+    )
+
+
+def compute_once(statement: Select[Any]) -> Subquery:
+    """OFFSET 0 keeps the planner from inlining a computed column into each of its uses."""
+    return statement.offset(inline_integer(0)).subquery()
 
 
 def is_visible_to_viewer(table: type[ListingColumns]) -> ColumnElement[bool]:
