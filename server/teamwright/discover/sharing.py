@@ -4,7 +4,6 @@ from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
 from teamwright.collaborations.sharing import SHARE_PATH
-from teamwright.collaborations.sharing import get_share_url as get_share_url
 from teamwright.pages import render_page
 
 router = APIRouter()

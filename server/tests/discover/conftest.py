@@ -23,4 +23,6 @@ async def viewer(create_member):
 @pytest.fixture
 def publish(context, owner):
     """Insert a collaboration of `owner` that, by default, shares nothing with `viewer`."""
-    return partial(insert_collaboration, context, owner, remote=False, roles=[{"skills": ["Sales"]}])
+    return partial(
+        insert_collaboration, context, owner, remote=False, roles=[{"skills": ["Sales"]}]
+    )

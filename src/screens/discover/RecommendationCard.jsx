@@ -39,7 +39,9 @@ function RoleButton({ recommendation, isCompact, children }) {
       </View>
       {children}
       <ReasonLine
-        text={summarizeRecommendation(omitsInterests ? { ...matchReasons, interests: [] } : matchReasons)}
+        text={summarizeRecommendation(
+          omitsInterests ? { ...matchReasons, interests: [] } : matchReasons,
+        )}
         numberOfLines={numberOfLines}
       />
     </Pressable>

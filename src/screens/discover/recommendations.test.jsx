@@ -32,9 +32,7 @@ test('"See all" opens the full list with the terms of each role', async () => {
   await user.press(screen.getByRole('button', { name: 'See all' }));
 
   expect(
-    await screen.findByText(
-      'New business · Equity · Remote · 6 hours a week',
-    ),
+    await screen.findByText('New business · Equity · Remote · 6 hours a week'),
   ).toBeOnTheScreen();
 });
 
