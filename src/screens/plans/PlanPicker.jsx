@@ -14,16 +14,15 @@ import { PlansFooter } from './PlansFooter';
 import { useFooterContent } from './useFooterContent';
 import { useStoreProducts } from './useStoreProducts';
 
-function PlansTitle({ status, limitName }) {
+function PlansTitle({ status, limitName, hasReachedLimit }) {
   const { t } = useTranslation('plans');
-  const limit = status.limitsByPlan[status.plan][limitName];
-  if (limit) {
+  if (hasReachedLimit) {
     return (
       <PageTitle
         title={t('limitReached.title')}
         description={t(`limitReached.${limitName}`, {
           plan: t(`names.${status.plan}`),
-          count: limit,
+          count: status.limitsByPlan[status.plan][limitName],
         })}
       />
     );
@@ -58,8 +57,11 @@ export function PlanPicker({ status, limitName, actions }) {
   const products = productsQuery.data;
   const [chosenPlan, setChosenPlan] = useState();
   const [chosenPeriod, setChosenPeriod] = useState();
+  // A plan that starts while this screen is open lifts the limit.
+  const limit = status.limitsByPlan[status.plan][limitName] ?? Infinity;
+  const hasReachedLimit = status.usage[limitName] >= limit;
   // The defaults follow `status`, which can start as an outdated offline copy.
-  const plan = chosenPlan ?? getInitialPlan(status.plan, Boolean(limitName));
+  const plan = chosenPlan ?? getInitialPlan(status.plan, hasReachedLimit);
   const period =
     chosenPeriod ?? status.subscription?.product.period ?? 'monthly';
   const footerContent = useFooterContent({
@@ -72,7 +74,11 @@ export function PlanPicker({ status, limitName, actions }) {
   return (
     <>
       <ScreenBody>
-        <PlansTitle status={status} limitName={limitName} />
+        <PlansTitle
+          status={status}
+          limitName={limitName}
+          hasReachedLimit={hasReachedLimit}
+        />
         {status.plan !== 'free' && <ActivePlanCard status={status} />}
         <PeriodControl
           products={products}

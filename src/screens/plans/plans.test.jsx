@@ -46,14 +46,19 @@ describe('choosing a plan', () => {
     ['collaborations', /^Free covers 2 active collaborations\./],
     ['applications', /^Free covers 5 pending applications\./],
   ])('names the %s limit that was reached', async (limit, expected) => {
-    await renderPlans({}, { path: `plans?limit=${limit}` });
+    const usage = { activeCollaborations: 2, pendingApplications: 5 };
+
+    await renderPlans({ usage }, { path: `plans?limit=${limit}` });
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
   test('offers Pro at a Creators limit', async () => {
     await renderPlans(
-      { subscription: buildSubscription('creators_monthly') },
+      {
+        subscription: buildSubscription('creators_monthly'),
+        usage: { activeCollaborations: 10, pendingApplications: 0 },
+      },
       { path: 'plans?limit=collaborations' },
     );
 

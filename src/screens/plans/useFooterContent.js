@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../services/ServicesContext';
 import { useStorePurchases } from './useStorePurchases';
+
+// A button has one line, and its price must not be cut off.
+const MIN_FULL_LABEL_WIDTH = 360;
 
 /** Chooses the footer's `action` and `notice` for the selected `plan`, `period` and `product`. */
 export function useFooterContent({
@@ -15,6 +19,8 @@ export function useFooterContent({
   const navigation = useNavigation();
   const { billing } = useServices();
   const isOnline = useIsOnline();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_FULL_LABEL_WIDTH;
   const storePurchases = useStorePurchases();
   const { subscription } = status;
   const { plan, period, product } = selection;
@@ -55,8 +61,9 @@ export function useFooterContent({
         onPress: () => productsQuery.refetch(),
       };
     }
+    const fullLabelKey = subscription ? 'change' : 'buy';
     return {
-      label: t(`${subscription ? 'change' : 'buy'}.${period}`, {
+      label: t(`${isNarrow ? 'buyShort' : fullLabelKey}.${period}`, {
         plan: t(`names.${plan}`),
         price: product.displayPrice,
       }),
@@ -65,12 +72,21 @@ export function useFooterContent({
     };
   }
 
-  function getAction() {
+  function getAction(notice) {
     if (outcome?.name === 'unconfirmed' || busyAction === 'confirm') {
       return {
         label: t('confirmAgain'),
         isBusy: busyAction === 'confirm',
         onPress: () => actions.confirm(outcome.purchase),
+      };
+    }
+    // A second purchase could be charged along with the pending one.
+    if (isBuying && notice?.name === 'pending') {
+      return {
+        label: t('checkPayment'),
+        variant: 'secondary',
+        isBusy: storePurchases.isFetching,
+        onPress: () => storePurchases.refetch(),
       };
     }
     if (isBuying) {
@@ -92,5 +108,6 @@ export function useFooterContent({
     };
   }
 
-  return { notice: getNotice(), action: getAction() };
+  const notice = getNotice();
+  return { notice, action: getAction(notice) };
 }
