@@ -1,7 +1,12 @@
 // The entry point of debug builds: the phone's real adapters, with the billing fake.
 import axios from 'axios';
 import { useEffect, useState } from 'react';
-import { Alert, AppRegistry, DevSettings, NativeModules } from 'react-native';
+import {
+  Alert,
+  AppRegistry,
+  DevSettings,
+  TurboModuleRegistry,
+} from 'react-native';
 import { name } from '../app.json';
 import { App } from '../src/App';
 import { createPhoneServices } from '../src/services/phoneServices';
@@ -18,7 +23,8 @@ const DEMO_EMAIL = 'maya@example.com';
 
 /** The dev API runs on the computer that served this bundle. */
 function getDevApiUrl() {
-  const { scriptURL } = NativeModules.SourceCode.getConstants();
+  const { scriptURL } =
+    TurboModuleRegistry.getEnforcing('SourceCode').getConstants();
   // Without Metro, an iPhone runs an embedded bundle, whose `file:` URL has no host.
   const host = new URL(scriptURL).hostname || 'localhost';
   return `http://${host}:${DEV_API_PORT}`;

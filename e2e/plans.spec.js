@@ -80,7 +80,7 @@ test('a purchase at the limit returns to the pitch', async ({ openApp }) => {
     await applyToRole(member, role);
   }
   const page = await openApp(member, `/collaborations/${collaboration.id}`);
-  await page.getByRole('button', { name: 'Apply as Role 6' }).first().click();
+  await pressButton(page, 'Apply');
   await getField(page, 'Your pitch').fill('I designed two booking apps.');
   await pressButton(page, 'Send application');
 
