@@ -28,6 +28,8 @@ function buildBundle(platform) {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    // Metro's cache outlives a change to babel.config.js.
+    '--reset-cache',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
     `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
