@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint
+from sqlalchemy import CheckConstraint, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from teamwright.database import Base, CreatedAt, MemberId, PrimaryKey
@@ -40,7 +40,15 @@ class Visibility(StrEnum):
 
 class Member(Base):
     __tablename__ = "members"
-    __table_args__ = (CheckConstraint("trust_score BETWEEN 0 AND 1000", name="trust_score"),)
+    __table_args__ = (CheckConstraint("trust_score BETWEEN 0 AND 1000", name="trust_score"),
+        # Lets suggested members rank everyone from the index, without reading the wide rows.
+        Index(
+            "ix_members_skills",
+            "id",
+            postgresql_include=["skill_ids", "trust_score"],
+            postgresql_where=text("display_name IS NOT NULL AND suspended_at IS NULL AND deleted_at IS NULL"),
+        ),
+    )
 
     id: Mapped[PrimaryKey]
     # The sign-in identifier, in lower case. Null once the account is deleted.
