@@ -1,16 +1,12 @@
 import { DefaultTheme } from '@react-navigation/native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme as PaperTheme } from 'react-native-paper';
 import { FONTS, PALETTES } from '../constants/tokens';
 
 export function createPaperTheme({ colors, isDark, isMotionReduced }) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const inverseColors = isDark ? PALETTES.light : PALETTES.dark;
   return {
-    ...baseTheme,
+    ...PaperTheme,
+    dark: isDark,
     animation: { scale: isMotionReduced ? 0 : 1 },
     fonts: configureFonts({
       config: {
@@ -20,7 +16,7 @@ export function createPaperTheme({ colors, isDark, isMotionReduced }) {
       },
     }),
     colors: {
-      ...baseTheme.colors,
+      ...PaperTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.primaryTint,
@@ -28,6 +24,7 @@ export function createPaperTheme({ colors, isDark, isMotionReduced }) {
       secondaryContainer: colors.primaryTint,
       onSecondaryContainer: colors.primary,
       background: colors.background,
+      onBackground: colors.text,
       surface: colors.surface,
       surfaceVariant: colors.border,
       surfaceDisabled: colors.fill,

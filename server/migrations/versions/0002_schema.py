@@ -78,6 +78,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
         sa.UniqueConstraint("email", name=op.f("uq_members_email")),
     )
+    op.create_index(
+        "ix_members_skills",
+        "members",
+        ["id"],
+        unique=False,
+        postgresql_include=["skill_ids", "trust_score"],
+        postgresql_where=sa.text(
+            "display_name IS NOT NULL AND suspended_at IS NULL AND deleted_at IS NULL"
+        ),
+    )
     op.create_table(
         "outgoing_mail",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1167,6 +1177,14 @@ def downgrade() -> None:
     op.drop_table("rate_limit_windows")
     op.drop_index(op.f("ix_outgoing_mail_next_attempt_at"), table_name="outgoing_mail")
     op.drop_table("outgoing_mail")
+    op.drop_index(
+        "ix_members_skills",
+        table_name="members",
+        postgresql_include=["skill_ids", "trust_score"],
+        postgresql_where=sa.text(
+            "display_name IS NOT NULL AND suspended_at IS NULL AND deleted_at IS NULL"
+        ),
+    )
     op.drop_table("members")
     op.drop_index(op.f("ix_cities_lat"), table_name="cities")
     op.drop_index(

@@ -40,13 +40,16 @@ class Visibility(StrEnum):
 
 class Member(Base):
     __tablename__ = "members"
-    __table_args__ = (CheckConstraint("trust_score BETWEEN 0 AND 1000", name="trust_score"),
+    __table_args__ = (
+        CheckConstraint("trust_score BETWEEN 0 AND 1000", name="trust_score"),
         # Lets suggested members rank everyone from the index, without reading the wide rows.
         Index(
             "ix_members_skills",
             "id",
             postgresql_include=["skill_ids", "trust_score"],
-            postgresql_where=text("display_name IS NOT NULL AND suspended_at IS NULL AND deleted_at IS NULL"),
+            postgresql_where=text(
+                "display_name IS NOT NULL AND suspended_at IS NULL AND deleted_at IS NULL"
+            ),
         ),
     )
 
