@@ -2,7 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import Integer, ScalarResult, exists, func, select, union_all
+from sqlalchemy import Integer, ScalarResult, cast, exists, func, literal, select, union_all
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from teamwright.applications.access import load_owned_role
 from teamwright.applications.lists import get_matched_skills
@@ -15,6 +16,7 @@ from teamwright.members.models import Member, PrivacyField, PrivacySetting, Visi
 from teamwright.members.visibility import load_member_profiles
 from teamwright.pagination import Page, PageRequest, fetch_page
 
+INTEGER_ARRAY = ARRAY(Integer)
 HAS_HIDDEN_SKILLS = exists().where(
     PrivacySetting.member_id == Member.id,
     PrivacySetting.field == PrivacyField.SKILLS,
@@ -40,15 +42,17 @@ async def list_suggested_members(
     db: Transaction, owner: Member, role_id: UUID, page: PageRequest
 ) -> Page[SuggestedMember]:
     collaboration, role = await load_owned_role(db, owner, role_id)
+    # With a bound array, the generic plan assumes rare skills and probes privacy once per member.
+    skill_ids = cast(literal(role.skill_ids, INTEGER_ARRAY, literal_execute=True), INTEGER_ARRAY)
     candidates = select(Member.id).where(
-        Member.skill_ids.bool_op("&&")(role.skill_ids),
+        Member.skill_ids.bool_op("&&")(skill_ids),
         Member.display_name.is_not(None),
         Member.suspended_at.is_(None),
         Member.deleted_at.is_(None),
         Member.id.not_in(await list_excluded_ids(db, collaboration, role)),
         ~HAS_HIDDEN_SKILLS,
     )
-    shared_skill_count = func.icount(Member.skill_ids.op("&")(role.skill_ids), type_=Integer)
+    shared_skill_count = func.icount(Member.skill_ids.op("&")(skill_ids), type_=Integer)
     rows, next_cursor = await fetch_page(
         db, candidates, [shared_skill_count, Member.trust_score, Member.id], page
     )
