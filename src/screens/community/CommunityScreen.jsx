@@ -70,7 +70,9 @@ export function CommunityScreen({ navigation, route }) {
   const q = useDebouncedValue(searchText.trim()) || undefined;
   const { query, total } = useThreads({ q, kind, tag, sort });
   const isFiltered = Boolean(q || kind || tag);
-  const isEmpty = query.data?.length === 0;
+  const isCommunityEmpty = !isFiltered && query.data?.length === 0;
+  // The other states have their own button, which the floating one would cover on a small phone.
+  const hasFloatingButton = query.isLoading || query.data?.length > 0;
 
   function clearFilters() {
     setSearchText('');
@@ -101,7 +103,7 @@ export function CommunityScreen({ navigation, route }) {
         query={query}
         renderItem={renderThread}
         header={
-          isEmpty && !isFiltered ? null : (
+          isCommunityEmpty ? null : (
             <View className="-mb-3 -mt-1 flex-row items-center gap-4">
               <ThreadCount total={total} />
               <TagFilter
@@ -120,7 +122,7 @@ export function CommunityScreen({ navigation, route }) {
           />
         }
       />
-      {!isEmpty && (
+      {hasFloatingButton && (
         <FloatingButton
           icon="pencil"
           label={t('newThread')}
