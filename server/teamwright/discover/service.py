@@ -68,7 +68,10 @@ OPEN_ROLES = (
 async def load_card_fields(
     db: Transaction, viewer: Member, ranked_page: RankedPage
 ) -> list[SimpleNamespace]:
-    """Return the fields in rank order, without a collaboration that closed since the ranking."""
+    """Return the fields in rank order, without a collaboration that closed since the ranking.
+
+    A namespace is faster to read than a `Row`, and takes the derived fields too.
+    """
     scores_by_id = {collaboration_id: score for score, _, collaboration_id in ranked_page.rows}
     parameters = build_viewer_parameters(viewer) | {PAGE_IDS.key: list(scores_by_id)}
     result = await db.execute(CARD_ROWS, parameters)
