@@ -101,6 +101,7 @@ test("a member's text is shown as typed, never as markup", async () => {
 });
 
 test('items share one heading per day group', async () => {
+  jest.setSystemTime(new Date('2027-03-14T10:00:00'));
   await openActivity({}, {}, { createdAt: '2020-01-05T09:00:00Z' });
 
   const headings = await screen.findAllByRole('heading', {
