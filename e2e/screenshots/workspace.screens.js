@@ -1,4 +1,4 @@
-const { API_URL } = require('../support/addresses');
+const { API_PORT } = require('../support/addresses');
 const { signInDemoMember } = require('../support/api');
 const { test } = require('../support/fixtures');
 const { getField, pressButton } = require('../support/locators');
@@ -129,7 +129,10 @@ test('loading, error, not found and no tasks', async ({ openApp }) => {
   await captureScreen(page, 'my-tasks-empty');
 
   const openWithResponse = async handleRoute => {
-    await page.route(API_URL + link, handleRoute);
+    await page.route(
+      url => url.port === API_PORT && url.pathname === link,
+      handleRoute,
+    );
     await page.goto(link);
     await page.addStyleTag({ content: '#dev-panel { display: none; }' });
   };

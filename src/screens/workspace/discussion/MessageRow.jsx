@@ -84,7 +84,7 @@ function Byline({ message, isOwn }) {
           {message.author.displayName}
         </Text>
       )}
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" className="shrink-0">
         {`${isOwn ? '' : ' · '}${formatTime(message.sentAt)}`}
       </Text>
     </View>

@@ -12,6 +12,9 @@ import { formatDueDate } from '../dueDates';
 import { PendingTag } from '../PendingTag';
 import { isOverdue } from './taskList';
 
+// The sheet has the whole title, and a read-only task has no sheet.
+const MAX_TITLE_LINES = 4;
+
 const STATE_STYLES = {
   todo: { icon: 'circle-outline', color: 'muted', nextState: 'doing' },
   doing: { icon: 'circle-slice-5', color: 'primary', nextState: 'done' },
@@ -95,6 +98,7 @@ export const TaskRow = memo(function TaskRow({ task, isReadOnly, onPress }) {
           <Text
             variant="bodyMedium"
             color={task.state === 'done' ? 'muted' : 'text'}
+            numberOfLines={isReadOnly ? undefined : MAX_TITLE_LINES}
           >
             {task.title}
           </Text>
