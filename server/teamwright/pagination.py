@@ -1,7 +1,7 @@
 """Keyset pagination. A cursor encodes the sort key of the last row of a page."""
 
 import base64
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import UTC, date, datetime
 from functools import cache
@@ -80,6 +80,7 @@ async def fetch_page(
     page: PageRequest,
     *,
     descending: bool = True,
+    parameters: Mapping[str, Any] | None = None,
 ) -> tuple[Sequence[Row[Any]], str | None]:
     """Return one page of `statement` and the next cursor.
 
@@ -95,7 +96,7 @@ async def fetch_page(
         statement = statement.where(row_key < boundary if descending else row_key > boundary)
     ordering = [column.desc() if descending else column.asc() for column in columns]
     statement = statement.add_columns(*columns).order_by(*ordering).limit(page.limit + 1)
-    rows = (await db.execute(statement)).all()
+    rows = (await db.execute(statement, parameters)).all()
     if len(rows) <= page.limit:
         return rows, None
     return rows[: page.limit], encode_cursor(rows[page.limit - 1][-len(columns) :])

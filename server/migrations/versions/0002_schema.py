@@ -380,6 +380,7 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_reports_author_id"), "reports", ["author_id"], unique=False)
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
     op.create_index(op.f("ix_reports_status"), "reports", ["status"], unique=False)
     op.create_table(
         "sessions",
@@ -526,6 +527,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_upvotes")),
         sa.UniqueConstraint("post_id", "member_id", name=op.f("uq_upvotes_post_id_member_id")),
     )
+    op.create_index(op.f("ix_upvotes_member_id"), "upvotes", ["member_id"], unique=False)
     op.create_table(
         "answers",
         sa.Column("thread_id", sa.Uuid(), nullable=False),
@@ -613,6 +615,7 @@ def upgrade() -> None:
             name=op.f("uq_endorsements_collaboration_id_from_id_to_id"),
         ),
     )
+    op.create_index(op.f("ix_endorsements_from_id"), "endorsements", ["from_id"], unique=False)
     op.create_index(op.f("ix_endorsements_to_id"), "endorsements", ["to_id"], unique=False)
     op.create_table(
         "listing_documents",
@@ -933,6 +936,9 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_trust_events_collaboration_id"), "trust_events", ["collaboration_id"], unique=False
+    )
+    op.create_index(
         op.f("ix_trust_events_member_id_created_at"),
         "trust_events",
         ["member_id", "created_at"],
@@ -1102,6 +1108,7 @@ def downgrade() -> None:
         postgresql_include=["points"],
     )
     op.drop_index(op.f("ix_trust_events_member_id_created_at"), table_name="trust_events")
+    op.drop_index(op.f("ix_trust_events_collaboration_id"), table_name="trust_events")
     op.drop_table("trust_events")
     op.drop_index(op.f("ix_tasks_assignee_id"), table_name="tasks")
     op.drop_table("tasks")
@@ -1129,6 +1136,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_listing_documents_owner_id"), table_name="listing_documents")
     op.drop_table("listing_documents")
     op.drop_index(op.f("ix_endorsements_to_id"), table_name="endorsements")
+    op.drop_index(op.f("ix_endorsements_from_id"), table_name="endorsements")
     op.drop_table("endorsements")
     op.drop_index(op.f("ix_dismissals_collaboration_id"), table_name="dismissals")
     op.drop_table("dismissals")
@@ -1136,6 +1144,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_answers_thread_id"), table_name="answers")
     op.drop_index(op.f("ix_answers_author_id"), table_name="answers")
     op.drop_table("answers")
+    op.drop_index(op.f("ix_upvotes_member_id"), table_name="upvotes")
     op.drop_table("upvotes")
     op.drop_index("ix_threads_useful", table_name="threads")
     op.drop_index(
@@ -1154,6 +1163,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sessions_member_id"), table_name="sessions")
     op.drop_table("sessions")
     op.drop_index(op.f("ix_reports_status"), table_name="reports")
+    op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_author_id"), table_name="reports")
     op.drop_table("reports")
     op.drop_table("privacy_settings")

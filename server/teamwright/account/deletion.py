@@ -1,6 +1,6 @@
 """Deletes an account. The member's row stays, so that past content names "Former member"."""
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from teamwright.account.text_erasure import erase_written_text
 from teamwright.applications.closing import withdraw_member_applications
@@ -41,23 +41,34 @@ PERSONAL_ROW_COLUMNS = (
     SavedCollaboration.member_id,
     Subscription.member_id,
 )
+DELETE_PERSONAL_ROWS = (
+    delete(Challenge)
+    .where(Challenge.email == bindparam("email"))
+    .add_cte(
+        *(
+            delete(column.table).where(column == bindparam("member_id")).cte()
+            for column in PERSONAL_ROW_COLUMNS
+        )
+    )
+    .execution_options(synchronize_session=False)
+)
+LOCKED_ACTIVE_COLLABORATIONS = (
+    select(Collaboration)
+    .where(
+        Collaboration.id.in_(
+            select(TEAM.c.collaboration_id).where(TEAM.c.member_id == bindparam("member_id"))
+        ),
+        Collaboration.status.in_([CollaborationStatus.DRAFT, *ACTIVE_STATUSES]),
+    )
+    .order_by(Collaboration.id)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 async def lock_active_collaborations(db: Transaction, member: Member) -> list[Collaboration]:
     """Lock the member's drafts, and the active collaborations that they own or have joined."""
-    collaborations = await db.scalars(
-        select(Collaboration)
-        .where(
-            Collaboration.id.in_(
-                select(TEAM.c.collaboration_id).where(TEAM.c.member_id == member.id)
-            ),
-            Collaboration.status.in_([CollaborationStatus.DRAFT, *ACTIVE_STATUSES]),
-        )
-        .order_by(Collaboration.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return list(collaborations)
+    return list(await db.scalars(LOCKED_ACTIVE_COLLABORATIONS, {"member_id": member.id}))
 
 
 async def end_participation(db: Transaction, member: Member) -> None:
@@ -73,9 +84,7 @@ async def end_participation(db: Transaction, member: Member) -> None:
 
 
 async def delete_personal_rows(db: Transaction, member: Member) -> None:
-    for column in PERSONAL_ROW_COLUMNS:
-        await db.execute(delete(column.class_).where(column == member.id))
-    await db.execute(delete(Challenge).where(Challenge.email == member.email))
+    await db.execute(DELETE_PERSONAL_ROWS, {"member_id": member.id, "email": member.email})
     await erase_points(db, member)
 
 

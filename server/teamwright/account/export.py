@@ -8,7 +8,7 @@ from uuid import UUID
 import jwt
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import JSON, ColumnElement, ScalarSelect, Uuid, bindparam, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from teamwright.applications.models import Application, Invitation
@@ -74,6 +74,38 @@ SECTIONS = {
     "notifications": Section(Notification.member_id),
     "reports": Section(Report.reporter_id, frozenset({"reviewer_id", "title", "body"})),
 }
+MEMBER_ID = bindparam("member_id", type_=Uuid)
+OWNED_IDS = select(Collaboration.id).where(Collaboration.owner_id == MEMBER_ID)
+OWNED_SECTIONS = {
+    "roles": Section(Role.collaboration_id),
+    "milestones": Section(Milestone.collaboration_id),
+}
+
+
+def select_json_rows(section: Section, condition: ColumnElement[bool]) -> ScalarSelect[Any]:
+    columns = [
+        column.label(to_camel(column.name))
+        for column in section.column.table.columns
+        if column.name not in DERIVED_COLUMNS | section.omitted_columns
+    ]
+    rows = select(*columns).where(condition).subquery()
+    json_rows = func.coalesce(
+        func.json_agg(rows.table_valued()), func.json_build_array(), type_=JSON
+    )
+    return select(json_rows).scalar_subquery()
+
+
+# One statement reads every section, so they are also consistent with each other.
+ALL_SECTIONS = select(
+    *(
+        select_json_rows(section, section.column == MEMBER_ID).label(name)
+        for name, section in SECTIONS.items()
+    ),
+    *(
+        select_json_rows(section, section.column.in_(OWNED_IDS)).label(name)
+        for name, section in OWNED_SECTIONS.items()
+    ),
+)
 
 
 class ExpiredLinkError(NotFoundError):
@@ -102,18 +134,6 @@ async def authenticate_export_token(db: Transaction, token: str) -> Member:
     return member
 
 
-async def load_rows(
-    db: Transaction, section: Section, condition: ColumnElement[bool]
-) -> list[dict[str, Any]]:
-    columns = [
-        column.label(to_camel(column.name))
-        for column in section.column.table.columns
-        if column.name not in DERIVED_COLUMNS | section.omitted_columns
-    ]
-    rows = await db.execute(select(*columns).where(condition))
-    return [row._asdict() for row in rows]
-
-
 async def build_export(db: Transaction, member: Member) -> bytes:
     jpeg = await db.scalar(select(Avatar.jpeg).where(Avatar.member_id == member.id))
     content: dict[str, Any] = {
@@ -121,12 +141,5 @@ async def build_export(db: Transaction, member: Member) -> bytes:
         "profile": await build_own_member(db, member),
         "photo": f"data:image/jpeg;base64,{base64.b64encode(jpeg).decode()}" if jpeg else None,
     }
-    for name, section in SECTIONS.items():
-        content[name] = await load_rows(db, section, section.column == member.id)
-    owned_ids = select(Collaboration.id).where(Collaboration.owner_id == member.id)
-    for name, column in (
-        ("roles", Role.collaboration_id),
-        ("milestones", Milestone.collaboration_id),
-    ):
-        content[name] = await load_rows(db, Section(column), column.in_(owned_ids))
+    content |= (await db.execute(ALL_SECTIONS, {"member_id": member.id})).one()._asdict()
     return to_json(content, indent=2, fallback=str)

@@ -2,12 +2,18 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+
 from teamwright.applications.models import Application, ApplicationStatus
 from teamwright.collaborations.access import load_owned_collaboration
 from teamwright.collaborations.models import ACTIVE_STATUSES, Collaboration, Role
 from teamwright.context import Transaction
 from teamwright.errors import ConflictError, NotFoundError
 from teamwright.members.models import Member
+
+ROLE_BY_ID = (
+    select(Role).where(Role.id == bindparam("role_id")).execution_options(populate_existing=True)
+)
 
 
 class ApplicationNotFoundError(NotFoundError):
@@ -17,7 +23,7 @@ class ApplicationNotFoundError(NotFoundError):
 
 async def load_role(db: Transaction, role_id: UUID) -> Role:
     """Read the role's current row. Its seat count is stable only under the collaboration's lock."""
-    role = await db.get(Role, role_id, populate_existing=True)
+    role = (await db.scalars(ROLE_BY_ID, {"role_id": role_id})).first()
     if role is None or role.deleted_at:
         raise NotFoundError("This role is no longer available.")
     return role

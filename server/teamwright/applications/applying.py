@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from teamwright.applications.access import (
     ApplicationNotFoundError,
@@ -37,16 +37,21 @@ APPLICATIONS_PER_ROLE = RateLimit(
     window=timedelta(days=1),
     message="You've applied to this role several times today. Try again tomorrow.",
 )
+LATEST_APPLICATION = (
+    select(Application)
+    .where(
+        Application.role_id == bindparam("role_id"), Application.member_id == bindparam("member_id")
+    )
+    .order_by(Application.created_at.desc())
+    .limit(1)
+)
 
 
 async def find_latest_application(
     db: Transaction, member: Member, role_id: UUID
 ) -> Application | None:
     applications = await db.scalars(
-        select(Application)
-        .where(Application.role_id == role_id, Application.member_id == member.id)
-        .order_by(Application.created_at.desc())
-        .limit(1)
+        LATEST_APPLICATION, {"role_id": role_id, "member_id": member.id}
     )
     return applications.first()
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, or_, select
 
 from teamwright.applications.announcements import announce_decline
 from teamwright.applications.counts import IS_PENDING
@@ -11,6 +11,19 @@ from teamwright.collaborations.models import Collaboration, Role
 from teamwright.context import Transaction
 from teamwright.database import get_current_time
 from teamwright.members.models import Member
+
+LOCKED_PENDING_APPLICATIONS = (
+    select(Application)
+    .where(IS_PENDING)
+    .order_by(Application.id)
+    .with_for_update(key_share=True, of=Application)
+)
+APPLICATIONS_TO_DECLINE = (
+    LOCKED_PENDING_APPLICATIONS.add_columns(Role, Member)
+    .join(Role, Role.id == Application.role_id)
+    .join(Member, Member.id == Application.member_id)
+    .where(Application.collaboration_id == bindparam("collaboration_id"))
+)
 
 
 def close_application(
@@ -22,12 +35,7 @@ def close_application(
 
 
 async def withdraw_applications(db: Transaction, *conditions: ColumnElement[bool]) -> None:
-    applications = await db.scalars(
-        select(Application)
-        .where(IS_PENDING, *conditions)
-        .order_by(Application.id)
-        .with_for_update(key_share=True, of=Application)
-    )
+    applications = await db.scalars(LOCKED_PENDING_APPLICATIONS.where(*conditions))
     for application in applications:
         close_application(application, ApplicationStatus.WITHDRAWN)
 
@@ -62,17 +70,10 @@ async def decline_pending_applications(
 
     Call it under the collaboration's lock. Without `owner`, the role is reported as closed.
     """
-    statement = (
-        select(Application, Role, Member)
-        .join(Role, Role.id == Application.role_id)
-        .join(Member, Member.id == Application.member_id)
-        .where(Application.collaboration_id == collaboration.id, IS_PENDING)
-        .order_by(Application.id)
-        .with_for_update(key_share=True, of=Application)
-    )
+    statement = APPLICATIONS_TO_DECLINE
     if role_id:
         statement = statement.where(Application.role_id == role_id)
-    rows = (await db.execute(statement)).all()
+    rows = (await db.execute(statement, {"collaboration_id": collaboration.id})).all()
     for application, role, applicant in rows:
         close_application(application, ApplicationStatus.DECLINED, note)
         await announce_decline(db, collaboration, role, owner=owner, applicant=applicant, note=note)

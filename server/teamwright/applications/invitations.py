@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 
 from teamwright.applications.access import is_account_active, load_owned_role, require_free_seat
 from teamwright.applications.announcements import announce_invitation
@@ -36,6 +36,23 @@ HAS_JOINED = exists().where(
     Membership.collaboration_id == Collaboration.id,
     Membership.member_id == Invitation.member_id,
     Membership.status == MembershipStatus.ACTIVE,
+)
+OPEN_INVITATIONS = (
+    select(Invitation, Role, Collaboration)
+    .join(Role, Role.id == Invitation.role_id)
+    .join(Collaboration, Collaboration.id == Role.collaboration_id)
+    .join(Member, Member.id == Collaboration.owner_id)
+    .where(
+        Invitation.member_id == bindparam("member_id"),
+        IS_UNANSWERED,
+        ~HAS_JOINED,
+        Role.deleted_at.is_(None),
+        Role.filled < Role.seats,
+        Collaboration.status.in_(ACTIVE_STATUSES),
+        ~Collaboration.hidden,
+        Member.suspended_at.is_(None),
+        Member.id.not_in(select_blocked_ids(bindparam("member_id"))),
+    )
 )
 
 
@@ -92,25 +109,10 @@ async def dismiss_invitation(db: Transaction, member: Member, invitation_id: UUI
 async def list_own_invitations(
     db: Transaction, member: Member, page: PageRequest
 ) -> Page[OwnInvitation]:
-    statement = (
-        select(Invitation, Role, Collaboration)
-        .join(Role, Role.id == Invitation.role_id)
-        .join(Collaboration, Collaboration.id == Role.collaboration_id)
-        .join(Member, Member.id == Collaboration.owner_id)
-        .where(
-            Invitation.member_id == member.id,
-            IS_UNANSWERED,
-            ~HAS_JOINED,
-            Role.deleted_at.is_(None),
-            Role.filled < Role.seats,
-            Collaboration.status.in_(ACTIVE_STATUSES),
-            ~Collaboration.hidden,
-            Member.suspended_at.is_(None),
-            Member.id.not_in(select_blocked_ids(member.id)),
-        )
-    )
     sort_key = (Invitation.created_at, Invitation.id)
-    rows, next_cursor = await fetch_page(db, statement, sort_key, page)
+    rows, next_cursor = await fetch_page(
+        db, OPEN_INVITATIONS, sort_key, page, parameters={"member_id": member.id}
+    )
     owners = await load_member_summaries(db, {row.Collaboration.owner_id for row in rows})
     items = [
         OwnInvitation(

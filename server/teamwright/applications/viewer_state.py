@@ -1,7 +1,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import and_, exists, select
+from sqlalchemy import and_, bindparam, exists, select
 
 from teamwright.applications.models import Application, Invitation
 from teamwright.applications.schemas import ApplicationSummary, RoleViewerState
@@ -18,6 +18,24 @@ IS_UNANSWERED = and_(
         Application.created_at >= Invitation.created_at,
     ),
 )
+LATEST_APPLICATIONS = (
+    select(Application)
+    .where(
+        Application.collaboration_id == bindparam("collaboration_id"),
+        Application.member_id == bindparam("viewer_id"),
+    )
+    .distinct(Application.role_id)
+    .order_by(Application.role_id, Application.created_at.desc())
+)
+INVITED_ROLE_IDS = (
+    select(Invitation.role_id)
+    .join(Role)
+    .where(
+        Role.collaboration_id == bindparam("collaboration_id"),
+        Invitation.member_id == bindparam("viewer_id"),
+        IS_UNANSWERED,
+    )
+)
 
 
 async def load_viewer_state(
@@ -25,23 +43,12 @@ async def load_viewer_state(
 ) -> defaultdict[UUID, RoleViewerState]:
     """Return the viewer's state by role id. Any role of `collaboration` is a valid key."""
     states: defaultdict[UUID, RoleViewerState] = defaultdict(RoleViewerState)
-    latest_applications = await db.scalars(
-        select(Application)
-        .where(Application.collaboration_id == collaboration.id, Application.member_id == viewer.id)
-        .distinct(Application.role_id)
-        .order_by(Application.role_id, Application.created_at.desc())
-    )
-    for application in latest_applications:
+    # An owner can neither apply nor be invited.
+    if viewer.id == collaboration.owner_id:
+        return states
+    parameters = {"collaboration_id": collaboration.id, "viewer_id": viewer.id}
+    for application in await db.scalars(LATEST_APPLICATIONS, parameters):
         states[application.role_id].application = ApplicationSummary.model_validate(application)
-    invited_role_ids = await db.scalars(
-        select(Invitation.role_id)
-        .join(Role)
-        .where(
-            Role.collaboration_id == collaboration.id,
-            Invitation.member_id == viewer.id,
-            IS_UNANSWERED,
-        )
-    )
-    for role_id in invited_role_ids:
+    for role_id in await db.scalars(INVITED_ROLE_IDS, parameters):
         states[role_id].is_invited = True
     return states

@@ -1,7 +1,7 @@
 import math
 from typing import NamedTuple
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from teamwright.cities.models import City
 from teamwright.cities.schemas import CitySuggestion, Coordinates
@@ -12,6 +12,9 @@ from teamwright.text import normalize_key
 KILOMETERS_PER_DEGREE = 111.2
 SEARCH_RADIUS_KILOMETERS = 30
 DISTANCE_OFFSET_KILOMETERS = 5
+NAME_BY_KEY = (
+    select(City.name).where(City.key == bindparam("key")).order_by(City.population.desc()).limit(1)
+)
 
 
 class ResolvedCity(NamedTuple):
@@ -24,9 +27,7 @@ async def resolve_city(db: Transaction, name: str | None) -> ResolvedCity:
     key = normalize_key(name or "")
     if not key:
         return ResolvedCity(None, None)
-    known_name = await db.scalar(
-        select(City.name).where(City.key == key).order_by(City.population.desc()).limit(1)
-    )
+    known_name = await db.scalar(NAME_BY_KEY, {"key": key})
     return ResolvedCity(known_name or name, key)
 
 

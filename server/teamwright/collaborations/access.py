@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from teamwright.collaborations.models import (
     ACTIVE_STATUSES,
@@ -16,6 +16,19 @@ from teamwright.errors import ConflictError, ForbiddenError, NotFoundError
 from teamwright.members.blocks import is_blocked
 from teamwright.members.models import Member
 
+COLLABORATION_BY_ID = select(Collaboration).where(Collaboration.id == bindparam("collaboration_id"))
+LOCKED_COLLABORATION = COLLABORATION_BY_ID.with_for_update(key_share=True).execution_options(
+    populate_existing=True
+)
+ACTIVE_MEMBER_IDS = (
+    select(Membership.member_id)
+    .where(
+        Membership.collaboration_id == bindparam("collaboration_id"),
+        Membership.status == MembershipStatus.ACTIVE,
+    )
+    .order_by(Membership.joined_at)
+)
+
 
 class CollaborationNotFoundError(NotFoundError):
     def __init__(self) -> None:
@@ -24,14 +37,7 @@ class CollaborationNotFoundError(NotFoundError):
 
 async def list_team_ids(db: Transaction, collaboration: Collaboration) -> list[UUID]:
     """Return the owner's id, then the active members' ids in the order they joined."""
-    member_ids = await db.scalars(
-        select(Membership.member_id)
-        .where(
-            Membership.collaboration_id == collaboration.id,
-            Membership.status == MembershipStatus.ACTIVE,
-        )
-        .order_by(Membership.joined_at)
-    )
+    member_ids = await db.scalars(ACTIVE_MEMBER_IDS, {"collaboration_id": collaboration.id})
     return [collaboration.owner_id, *member_ids]
 
 
@@ -43,12 +49,8 @@ async def is_team_member(db: Transaction, collaboration: Collaboration, member: 
 
 async def load_collaboration(db: Transaction, collaboration_id: UUID, lock: bool) -> Collaboration:
     """With `lock`, hold the row lock that serializes every change within one collaboration."""
-    collaboration = await db.get(
-        Collaboration,
-        collaboration_id,
-        with_for_update={"key_share": True} if lock else None,
-        populate_existing=lock,
-    )
+    statement = LOCKED_COLLABORATION if lock else COLLABORATION_BY_ID
+    collaboration = (await db.scalars(statement, {"collaboration_id": collaboration_id})).first()
     if collaboration is None:
         raise CollaborationNotFoundError
     return collaboration

@@ -2,13 +2,40 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, Select, Uuid, and_, bindparam, or_, select
 
 from teamwright.community.models import Answer, Post, Thread
 from teamwright.context import Transaction
 from teamwright.errors import ConflictError, ForbiddenError, NotFoundError
 from teamwright.members.blocks import select_blocked_ids
 from teamwright.members.models import Member
+
+VIEWER_ID = bindparam("viewer_id", type_=Uuid)
+
+
+def is_visible_to_viewer(model: type[Post]) -> ColumnElement[bool]:
+    return and_(
+        or_(~model.hidden, model.author_id == VIEWER_ID),
+        model.author_id.not_in(select_blocked_ids(VIEWER_ID)),
+    )
+
+
+def add_thread_lock(statement: Select[tuple[Thread]]) -> Select[tuple[Thread]]:
+    return statement.with_for_update(of=Thread).execution_options(populate_existing=True)
+
+
+IS_THREAD_VISIBLE = is_visible_to_viewer(Thread)
+IS_ANSWER_VISIBLE = is_visible_to_viewer(Answer)
+VISIBLE_THREAD = select(Thread).where(Thread.id == bindparam("thread_id"), IS_THREAD_VISIBLE)
+VISIBLE_ANSWER = select(Answer).where(Answer.id == bindparam("answer_id"), IS_ANSWER_VISIBLE)
+LOCKED_VISIBLE_THREAD = add_thread_lock(VISIBLE_THREAD)
+LOCKED_THREAD_OF_ANSWER = add_thread_lock(
+    select(Thread).where(
+        Answer.id == bindparam("answer_id"),
+        Answer.thread_id == Thread.id,
+        or_(IS_THREAD_VISIBLE, Answer.author_id == VIEWER_ID),
+    )
+)
 
 
 class ThreadNotFoundError(NotFoundError):
@@ -21,26 +48,11 @@ class AnswerNotFoundError(NotFoundError):
         super().__init__("This answer was deleted or isn't available to you.")
 
 
-def is_visible_to(model: type[Post], viewer: Member) -> ColumnElement[bool]:
-    return and_(
-        or_(~model.hidden, model.author_id == viewer.id),
-        model.author_id.not_in(select_blocked_ids(viewer.id)),
-    )
-
-
-async def find_thread(
-    db: Transaction, *conditions: ColumnElement[bool], lock: bool
-) -> Thread | None:
-    statement = select(Thread).where(*conditions)
-    if lock:
-        statement = statement.with_for_update(of=Thread).execution_options(populate_existing=True)
-    return (await db.scalars(statement)).one_or_none()
-
-
 async def load_visible_thread(
     db: Transaction, viewer: Member, thread_id: UUID, *, lock: bool = False
 ) -> Thread:
-    thread = await find_thread(db, Thread.id == thread_id, is_visible_to(Thread, viewer), lock=lock)
+    statement = LOCKED_VISIBLE_THREAD if lock else VISIBLE_THREAD
+    thread = (await db.scalars(statement, {"thread_id": thread_id, "viewer_id": viewer.id})).first()
     if thread is None:
         raise ThreadNotFoundError
     return thread
@@ -50,17 +62,10 @@ async def lock_visible_answer(
     db: Transaction, viewer: Member, answer_id: UUID
 ) -> tuple[Thread, Answer]:
     """Lock the answer's thread. Authors reach their own answers even in a thread they can't see."""
-    thread = await find_thread(
-        db,
-        Answer.id == answer_id,
-        Answer.thread_id == Thread.id,
-        or_(is_visible_to(Thread, viewer), Answer.author_id == viewer.id),
-        lock=True,
-    )
+    parameters = {"answer_id": answer_id, "viewer_id": viewer.id}
+    thread = await db.scalar(LOCKED_THREAD_OF_ANSWER, parameters)
     # A separate query, so that it sees the changes committed while waiting for the lock.
-    answer = await db.scalar(
-        select(Answer).where(Answer.id == answer_id, is_visible_to(Answer, viewer))
-    )
+    answer = await db.scalar(VISIBLE_ANSWER, parameters)
     if thread is None or answer is None:
         raise AnswerNotFoundError
     return thread, answer

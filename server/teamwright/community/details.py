@@ -3,12 +3,12 @@
 from collections.abc import Sequence
 from typing import Any, TypeVar
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
-from teamwright.community.access import is_visible_to
+from teamwright.community.access import IS_ANSWER_VISIBLE
 from teamwright.community.models import Answer, Thread
 from teamwright.community.schemas import AnswerDetail, PostSummary, ThreadDetail
-from teamwright.community.threads import is_other_answer
+from teamwright.community.threads import IS_OTHER_ANSWER
 from teamwright.community.upvotes import load_upvoted_ids
 from teamwright.context import Transaction
 from teamwright.members.models import Member
@@ -16,6 +16,10 @@ from teamwright.members.visibility import load_member_summaries
 from teamwright.pagination import Page, PageRequest, fetch_page
 
 PostT = TypeVar("PostT", bound=PostSummary)
+
+ANSWER_COUNTS = select(
+    func.count().filter(IS_ANSWER_VISIBLE), func.count().filter(IS_OTHER_ANSWER)
+).where(Answer.thread_id == bindparam("thread_id"))
 
 
 def build_post(schema: type[PostT], source: Any, **derived_values: Any) -> PostT:
@@ -25,12 +29,12 @@ def build_post(schema: type[PostT], source: Any, **derived_values: Any) -> PostT
 
 
 async def build_thread_detail(db: Transaction, viewer: Member, thread: Thread) -> ThreadDetail:
-    counts = await db.execute(
-        select(
-            func.count().filter(is_visible_to(Answer, viewer)),
-            func.count().filter(is_other_answer(thread)),
-        ).where(Answer.thread_id == thread.id)
-    )
+    parameters = {
+        "thread_id": thread.id,
+        "thread_author_id": thread.author_id,
+        "viewer_id": viewer.id,
+    }
+    counts = await db.execute(ANSWER_COUNTS, parameters)
     visible_answer_count, other_answer_count = counts.one()
     authors = await load_member_summaries(db, [thread.author_id])
     return build_post(
@@ -70,9 +74,11 @@ async def list_answers(
     db: Transaction, viewer: Member, thread: Thread, page: PageRequest
 ) -> Page[AnswerDetail]:
     """The accepted answer comes first, then the most upvoted, then the oldest."""
-    statement = select(Answer).where(Answer.thread_id == thread.id, is_visible_to(Answer, viewer))
+    statement = select(Answer).where(Answer.thread_id == thread.id, IS_ANSWER_VISIBLE)
     is_not_accepted = Answer.id.is_distinct_from(thread.accepted_answer_id)
     sort_key = (is_not_accepted, -Answer.upvotes, Answer.created_at, Answer.id)
-    rows, next_cursor = await fetch_page(db, statement, sort_key, page, descending=False)
+    rows, next_cursor = await fetch_page(
+        db, statement, sort_key, page, descending=False, parameters={"viewer_id": viewer.id}
+    )
     items = await build_answer_details(db, viewer, thread, [row.Answer for row in rows])
     return Page(items=items, next_cursor=next_cursor)

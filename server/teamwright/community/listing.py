@@ -6,7 +6,7 @@ from typing import Annotated
 from fastapi import Query
 from sqlalchemy import ColumnElement, false, func, select, true
 
-from teamwright.community.access import is_visible_to
+from teamwright.community.access import IS_THREAD_VISIBLE
 from teamwright.community.details import build_post
 from teamwright.community.models import Thread, ThreadKind
 from teamwright.community.schemas import ThreadPage, ThreadSort, ThreadSummary, ThreadTag
@@ -32,6 +32,7 @@ SORT_KEYS = {
     ),
 }
 SUMMARY_COLUMNS = [getattr(Thread, name) for name in ThreadSummary.model_fields if name != "author"]
+IS_LISTED = IS_THREAD_VISIBLE & ~Thread.removed
 
 
 @dataclass(frozen=True)
@@ -42,14 +43,8 @@ class ThreadFilters:
     sort: ThreadSort = ThreadSort.NEWEST
 
 
-def is_listed_for(viewer: Member) -> ColumnElement[bool]:
-    return is_visible_to(Thread, viewer) & ~Thread.removed
-
-
-async def build_conditions(
-    db: Transaction, viewer: Member, filters: ThreadFilters
-) -> list[ColumnElement[bool]]:
-    conditions = [is_listed_for(viewer)]
+async def build_conditions(db: Transaction, filters: ThreadFilters) -> list[ColumnElement[bool]]:
+    conditions: list[ColumnElement[bool]] = [IS_LISTED]
     if filters.kind:
         conditions.append(Thread.kind == filters.kind)
     if filters.tag:
@@ -60,20 +55,25 @@ async def build_conditions(
     return conditions
 
 
-async def count_threads(db: Transaction, conditions: list[ColumnElement[bool]]) -> int:
+async def count_threads(
+    db: Transaction, viewer: Member, conditions: list[ColumnElement[bool]]
+) -> int:
     """Stop at one more than `MAX_COUNTED_THREADS`, because an exact count reads every row."""
     matches = select(true()).select_from(Thread).where(*conditions).limit(MAX_COUNTED_THREADS + 1)
-    return (await db.scalars(select(func.count()).select_from(matches.subquery()))).one()
+    statement = select(func.count()).select_from(matches.subquery())
+    return (await db.scalars(statement, {"viewer_id": viewer.id})).one()
 
 
 async def list_threads(
     db: Transaction, viewer: Member, filters: ThreadFilters, page: PageRequest
 ) -> ThreadPage:
-    conditions = await build_conditions(db, viewer, filters)
+    conditions = await build_conditions(db, filters)
     statement = select(*SUMMARY_COLUMNS, Thread.author_id).where(*conditions)
-    rows, next_cursor = await fetch_page(db, statement, SORT_KEYS[filters.sort], page)
+    rows, next_cursor = await fetch_page(
+        db, statement, SORT_KEYS[filters.sort], page, parameters={"viewer_id": viewer.id}
+    )
     authors = await load_member_summaries(db, {row.author_id for row in rows})
-    match_count = 0 if page.cursor else await count_threads(db, conditions)
+    match_count = 0 if page.cursor else await count_threads(db, viewer, conditions)
     return ThreadPage(
         items=[build_post(ThreadSummary, row, author=authors[row.author_id]) for row in rows],
         next_cursor=next_cursor,
@@ -86,13 +86,14 @@ async def list_popular_tags(db: Transaction, viewer: Member) -> Page[ThreadTag]:
     """Return the tags that the newest threads use most."""
     newest_threads = (
         select(Thread.tags)
-        .where(is_listed_for(viewer))
+        .where(IS_LISTED)
         .order_by(Thread.created_at.desc())
         .limit(POPULAR_TAG_SAMPLE_SIZE)
         .subquery()
     )
     name = func.unnest(newest_threads.c.tags).label("name")
     names = await db.scalars(
-        select(name).group_by(name).order_by(func.count().desc(), name).limit(POPULAR_TAG_COUNT)
+        select(name).group_by(name).order_by(func.count().desc(), name).limit(POPULAR_TAG_COUNT),
+        {"viewer_id": viewer.id},
     )
     return Page(items=[ThreadTag(name=name) for name in names])

@@ -72,5 +72,5 @@ class Upvote(Base):
     id: Mapped[PrimaryKey]
     # A thread or an answer.
     post_id: Mapped[UUID]
-    member_id: Mapped[MemberId]
+    member_id: Mapped[MemberId] = mapped_column(index=True)
     created_at: Mapped[CreatedAt]

@@ -2,8 +2,10 @@
 
 from uuid import UUID
 
+from sqlalchemy import select
+
 from teamwright.community.acceptance import clear_acceptance
-from teamwright.community.access import find_thread
+from teamwright.community.access import add_thread_lock
 from teamwright.community.counters import refresh_thread_counters
 from teamwright.community.models import Answer, Post, Thread
 from teamwright.context import Transaction
@@ -13,7 +15,7 @@ from teamwright.notifications.models import NotificationKind
 
 async def lock_post(db: Transaction, thread_id: UUID, post_id: UUID) -> tuple[Thread, Post] | None:
     """Lock the thread, whoever may see it. Return None if the post was deleted."""
-    thread = await find_thread(db, Thread.id == thread_id, lock=True)
+    thread = await db.scalar(add_thread_lock(select(Thread).where(Thread.id == thread_id)))
     post = thread if post_id == thread_id else await db.get(Answer, post_id)
     return (thread, post) if thread and post else None
 

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, and_, delete, exists, select
+from sqlalchemy import and_, bindparam, delete, exists, select
 
 from teamwright.community.access import require_author, require_not_removed
 from teamwright.community.models import Answer, Thread
@@ -18,6 +18,8 @@ from teamwright.tags.service import resolve_tags
 THREADS_PER_MEMBER = RateLimit(
     "threads", 60, timedelta(hours=1), "You've started a lot of threads. Try again in an hour."
 )
+# Matches the answers that keep a thread from being deleted.
+IS_OTHER_ANSWER = and_(Answer.author_id != bindparam("thread_author_id"), ~Answer.removed)
 
 
 async def write_content(db: Transaction, thread: Thread, content: ThreadCreate) -> None:
@@ -47,15 +49,11 @@ async def update_thread(
         thread.edited_at = get_current_time()
 
 
-def is_other_answer(thread: Thread) -> ColumnElement[bool]:
-    """Match the answers that keep `thread` from being deleted."""
-    return and_(Answer.author_id != thread.author_id, ~Answer.removed)
-
-
 async def delete_thread(db: Transaction, author: Member, thread: Thread) -> None:
     require_author(thread, author)
     is_in_thread = Answer.thread_id == thread.id
-    if await db.scalar(select(exists().where(is_in_thread, is_other_answer(thread)))):
+    has_other_answers = select(exists().where(is_in_thread, IS_OTHER_ANSWER))
+    if await db.scalar(has_other_answers, {"thread_author_id": thread.author_id}):
         message = "Other members have answered this thread, so it can't be deleted."
         raise ConflictError("thread_answered", message)
     answer_ids = await db.scalars(select(Answer.id).where(is_in_thread))

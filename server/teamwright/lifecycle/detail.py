@@ -4,9 +4,10 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Uuid, bindparam, exists, func, select
 
-from teamwright.applications.counts import count_pending_by_collaboration
+from teamwright.applications.counts import IS_PENDING
+from teamwright.applications.models import Application
 from teamwright.applications.viewer_state import load_viewer_state
 from teamwright.collaborations.matching import compute_match_reasons
 from teamwright.collaborations.models import Collaboration, Membership, MembershipStatus, Role
@@ -14,7 +15,7 @@ from teamwright.collaborations.roles import list_roles
 from teamwright.collaborations.schemas import RoleSummary
 from teamwright.collaborations.sharing import get_share_url
 from teamwright.context import Transaction
-from teamwright.discover.saved import is_saved
+from teamwright.discover.models import SavedCollaboration
 from teamwright.lifecycle.milestones import list_milestones
 from teamwright.lifecycle.schemas import (
     CollaborationDetail,
@@ -28,7 +29,41 @@ from teamwright.members.blocks import select_blocked_ids
 from teamwright.members.models import Member, PrivacyField
 from teamwright.members.schemas import MemberProfile
 from teamwright.members.visibility import load_member_profiles
-from teamwright.trust.track_record import load_track_records
+from teamwright.trust.models import TrustEvent, TrustEventKind
+
+COLLABORATION_ID = bindparam("collaboration_id", type_=Uuid)
+VIEWER_ID = bindparam("viewer_id", type_=Uuid)
+SEATS = (
+    select(
+        Membership.member_id,
+        Role.id,
+        Role.name,
+        Membership.member_id.in_(select_blocked_ids(VIEWER_ID)),
+    )
+    .join(Role)
+    .where(
+        Membership.collaboration_id == COLLABORATION_ID,
+        Membership.status == MembershipStatus.ACTIVE,
+    )
+    .order_by(Membership.joined_at, Membership.id)
+)
+FIGURES = select(
+    exists()
+    .where(
+        SavedCollaboration.member_id == VIEWER_ID,
+        SavedCollaboration.collaboration_id == COLLABORATION_ID,
+    )
+    .label("is_saved"),
+    select(func.count())
+    .where(Application.collaboration_id == COLLABORATION_ID, IS_PENDING)
+    .label("pending_application_count"),
+    select(func.count())
+    .where(
+        TrustEvent.member_id == bindparam("owner_id"),
+        TrustEvent.kind == TrustEventKind.COLLAB_COMPLETED,
+    )
+    .label("owner_completed_count"),
+)
 
 
 class Seat(NamedTuple):
@@ -36,20 +71,6 @@ class Seat(NamedTuple):
     role_id: UUID
     role_name: str
     is_blocked: bool
-
-
-async def list_seats(db: Transaction, collaboration_id: UUID, viewer_id: UUID) -> list[Seat]:
-    is_blocked = Membership.member_id.in_(select_blocked_ids(viewer_id))
-    rows = await db.execute(
-        select(Membership.member_id, Role.id, Role.name, is_blocked)
-        .join(Role)
-        .where(
-            Membership.collaboration_id == collaboration_id,
-            Membership.status == MembershipStatus.ACTIVE,
-        )
-        .order_by(Membership.joined_at, Membership.id)
-    )
-    return [Seat(*row) for row in rows]
 
 
 def get_viewer_relation(viewer_id: UUID, owner_id: UUID, seats: Sequence[Seat]) -> ViewerRelation:
@@ -88,28 +109,31 @@ async def load_detail_roles(
 async def build_detail(
     db: Transaction, viewer: Member, collaboration: Collaboration
 ) -> CollaborationDetail:
-    seats = await list_seats(db, collaboration.id, viewer.id)
+    parameters = {
+        "collaboration_id": collaboration.id,
+        "viewer_id": viewer.id,
+        "owner_id": collaboration.owner_id,
+    }
+    seats = [Seat(*row) for row in await db.execute(SEATS, parameters)]
     relation = get_viewer_relation(viewer.id, collaboration.owner_id, seats)
     member_ids = [collaboration.owner_id, *(seat.member_id for seat in seats)]
     profiles = await load_member_profiles(db, member_ids, viewer.id)
     owner = profiles[collaboration.owner_id]
     roles = await load_detail_roles(db, viewer, collaboration)
     milestones = await list_milestones(db, collaboration.id)
-    pending_counts = (
-        await count_pending_by_collaboration(db, [collaboration.id])
-        if relation is ViewerRelation.OWNER
-        else {}
-    )
+    figures = (await db.execute(FIGURES, parameters)).one()
+    is_owner = relation is ViewerRelation.OWNER
+    has_track_record = PrivacyField.COLLABORATIONS in owner.visible_fields
     return CollaborationDetail(
         **dict(CollaborationFields.model_validate(collaboration)),
         owner=owner,
-        owner_completed_count=(await load_track_records(db, [owner]))[owner.id].completed_count,
+        owner_completed_count=figures.owner_completed_count if has_track_record else None,
         roles=roles,
         milestones=[DetailMilestone.model_validate(milestone) for milestone in milestones],
         team=build_team(seats, profiles, relation),
         viewer_relation=relation,
-        is_saved=await is_saved(db, viewer.id, collaboration.id),
+        is_saved=figures.is_saved,
         share_url=get_share_url(db.context.settings, collaboration.id),
         match_reasons=compute_match_reasons(viewer, collaboration, roles),
-        pending_application_count=pending_counts.get(collaboration.id),
+        pending_application_count=figures.pending_application_count if is_owner else None,
     )

@@ -17,7 +17,7 @@ from teamwright.lifecycle.milestones import replace_milestones
 from teamwright.lifecycle.publishing import check_publishable
 from teamwright.lifecycle.roles import replace_roles
 from teamwright.realtime.events import broadcast_collaboration_change
-from teamwright.tags.service import resolve_tags
+from teamwright.tags.service import find_or_create_tags, get_tags
 
 PLAIN_FIELDS = {"title", "type", "need", "remote", "model", "start_date", "target_end_date"}
 
@@ -32,23 +32,26 @@ async def apply_changes(
     db: Transaction, collaboration: Collaboration, changes: CollaborationUpdate
 ) -> None:
     changed_fields = changes.model_fields_set
+    # New tags are inserted in one statement: separate inserts could deadlock with another edit.
+    skills = [skill for role in changes.roles for skill in role.skills]
+    tags_by_key = await find_or_create_tags(db, [*changes.topics, *skills])
+    if "city" in changed_fields:
+        collaboration.city, collaboration.city_key = await resolve_city(db, changes.city)
+
+    # No query runs between these assignments, so they are flushed as one update.
     for name in changed_fields & PLAIN_FIELDS:
         setattr(collaboration, name, getattr(changes, name))
     check_date_order(collaboration)
-    # New tags are inserted in one statement: separate inserts could deadlock with another edit.
-    skills = [skill for role in changes.roles for skill in role.skills]
-    await resolve_tags(db, [*changes.topics, *skills])
     if "terms_note" in changed_fields:
         collaboration.terms_note = changes.terms_note or None
     if "topics" in changed_fields:
-        collaboration.topic_ids, collaboration.topics = await resolve_tags(db, changes.topics)
-    if "city" in changed_fields:
-        collaboration.city, collaboration.city_key = await resolve_city(db, changes.city)
+        collaboration.topic_ids, collaboration.topics = get_tags(tags_by_key, changes.topics)
+    collaboration.updated_at = get_current_time()
+
     if "roles" in changed_fields:
-        await replace_roles(db, collaboration, changes.roles)
+        await replace_roles(db, collaboration, changes.roles, tags_by_key)
     if "milestones" in changed_fields:
         await replace_milestones(db, collaboration, changes.milestones)
-    collaboration.updated_at = get_current_time()
 
 
 async def create_draft(

@@ -1,19 +1,23 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from teamwright.collaborations.models import Collaboration, Milestone
 from teamwright.context import Transaction
 from teamwright.lifecycle.inputs import PlannedMilestone
 from teamwright.workspace.milestones import MILESTONE_ORDER
 
+MILESTONES_BY_COLLABORATION = (
+    select(Milestone)
+    .where(Milestone.collaboration_id == bindparam("collaboration_id"))
+    .order_by(*MILESTONE_ORDER)
+)
+
 
 async def list_milestones(db: Transaction, collaboration_id: UUID) -> list[Milestone]:
     milestones = await db.scalars(
-        select(Milestone)
-        .where(Milestone.collaboration_id == collaboration_id)
-        .order_by(*MILESTONE_ORDER)
+        MILESTONES_BY_COLLABORATION, {"collaboration_id": collaboration_id}
     )
     return list(milestones)
 

@@ -85,8 +85,10 @@ async def list_my_collaborations(
     db: Transaction, member_id: UUID, relation: CollaborationRelation | None, page: PageRequest
 ) -> Page[MyCollaboration]:
     related_ids = IDS_BY_RELATION[relation] if relation else union_all(*IDS_BY_RELATION.values())
-    statement = OVERVIEW_ROWS.where(Collaboration.id.in_(related_ids)).params(member_id=member_id)
-    rows, next_cursor = await fetch_page(db, statement, SORT_KEY, page)
+    statement = OVERVIEW_ROWS.where(Collaboration.id.in_(related_ids))
+    rows, next_cursor = await fetch_page(
+        db, statement, SORT_KEY, page, parameters={"member_id": member_id}
+    )
     teammate_ids = {row.id: list_teammate_ids(row, member_id) for row in rows}
     members = await load_member_summaries(db, set().union(*teammate_ids.values()))
     workspaces = await load_workspace_summaries(db, member_id, [row.id for row in rows])

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import BindParameter, CompoundSelect, select, union_all
+from sqlalchemy import BindParameter, CompoundSelect, bindparam, select, union_all
 
 from teamwright.context import Transaction
 from teamwright.members.models import Block
@@ -14,5 +14,8 @@ def select_blocked_ids(member_id: UUID | BindParameter[UUID]) -> CompoundSelect[
     )
 
 
+BLOCKED_IDS = select_blocked_ids(bindparam("member_id"))
+
+
 async def is_blocked(db: Transaction, member_id: UUID, other_member_id: UUID) -> bool:
-    return other_member_id in (await db.scalars(select_blocked_ids(member_id))).all()
+    return other_member_id in (await db.scalars(BLOCKED_IDS, {"member_id": member_id})).all()

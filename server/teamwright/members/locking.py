@@ -1,10 +1,18 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from teamwright.context import Transaction
 from teamwright.members.models import Member
+
+LOCKED_MEMBERS = (
+    select(Member)
+    .where(Member.id.in_(bindparam("member_ids")))
+    .order_by(Member.id)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 async def lock_members(db: Transaction, member_ids: Iterable[UUID]) -> dict[UUID, Member]:
@@ -12,11 +20,5 @@ async def lock_members(db: Transaction, member_ids: Iterable[UUID]) -> dict[UUID
 
     To avoid deadlocks, lock the collaboration or thread first, then all members in one call.
     """
-    members = await db.scalars(
-        select(Member)
-        .where(Member.id.in_(set(member_ids)))
-        .order_by(Member.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    members = await db.scalars(LOCKED_MEMBERS, {"member_ids": list(set(member_ids))})
     return {member.id: member for member in members}

@@ -1,4 +1,4 @@
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from teamwright.cities.service import resolve_city
 from teamwright.context import Transaction
@@ -10,10 +10,11 @@ from teamwright.members.visibility import STORED_PRIVACY, apply_privacy_defaults
 from teamwright.tags.service import resolve_tags
 
 PLAIN_FIELDS = {"display_name", "headline", "bio", "location_sharing", "email_notifications"}
+PRIVACY_BY_MEMBER = select(STORED_PRIVACY).where(Member.id == bindparam("member_id"))
 
 
 async def build_own_member(db: Transaction, member: Member) -> OwnMember:
-    stored_privacy = await db.scalar(select(STORED_PRIVACY).where(Member.id == member.id))
+    stored_privacy = await db.scalar(PRIVACY_BY_MEMBER, {"member_id": member.id})
     plan = get_effective_plan(member)
     derived_values = {
         "avatar_url": get_avatar_url(member.avatar_id),

@@ -29,7 +29,7 @@ class Report(Base):
     __table_args__ = (UniqueConstraint("target_id", "target_type", "reporter_id"),)
 
     id: Mapped[PrimaryKey]
-    reporter_id: Mapped[MemberId]
+    reporter_id: Mapped[MemberId] = mapped_column(index=True)
     target_type: Mapped[ReportTargetType]
     target_id: Mapped[UUID]
     reason: Mapped[str]

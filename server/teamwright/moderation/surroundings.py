@@ -4,7 +4,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import false, select, union_all
+from sqlalchemy import Uuid, any_, bindparam, false, select, union_all
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import aliased
 
 from teamwright.collaborations.models import Collaboration
@@ -16,6 +17,35 @@ from teamwright.workspace.models import Message
 
 PRECEDING_MESSAGE_COUNT = 3
 
+ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid)))
+HIDDEN_FLAGS = union_all(
+    *(
+        select(model.id, model.hidden).where(model.id == ANY_ID)
+        for model in (Thread, Answer, Collaboration)
+    ),
+    *(
+        select(model.id, false()).where(model.id == ANY_ID, model.deleted_at.is_(None))
+        for model in (Message, Member)
+    ),
+)
+THREAD_TEXTS = select(Thread.id, Thread.title, Thread.author_id, Thread.body).where(
+    Thread.id == ANY_ID
+)
+EARLIER = aliased(Message)
+PRECEDING_MESSAGES = (
+    select(Message.id, Collaboration.title, EARLIER.author_id, EARLIER.body)
+    .join(Collaboration, Collaboration.id == Message.collaboration_id)
+    .outerjoin(
+        EARLIER,
+        (EARLIER.collaboration_id == Message.collaboration_id)
+        & EARLIER.sequence.between(
+            Message.sequence - PRECEDING_MESSAGE_COUNT, Message.sequence - 1
+        ),
+    )
+    .where(Message.id == ANY_ID)
+    .order_by(EARLIER.sequence)
+)
+
 
 @dataclass
 class Surroundings:
@@ -26,24 +56,14 @@ class Surroundings:
 
 async def load_hidden_flags(db: Transaction, target_ids: Sequence[UUID]) -> dict[UUID, bool]:
     """Return whether each item is hidden. A deleted item has no entry."""
-    statement = union_all(
-        *(
-            select(model.id, model.hidden).where(model.id.in_(target_ids))
-            for model in (Thread, Answer, Collaboration)
-        ),
-        *(
-            select(model.id, false()).where(model.id.in_(target_ids), model.deleted_at.is_(None))
-            for model in (Message, Member)
-        ),
-    )
-    return dict((await db.execute(statement)).tuples().all())
+    return dict((await db.execute(HIDDEN_FLAGS, {"ids": target_ids})).tuples().all())
 
 
 async def load_thread_surroundings(
     db: Transaction, thread_ids: Sequence[UUID]
 ) -> dict[UUID, Surroundings]:
     """Return the surroundings of an answer, by the id of its thread."""
-    threads = await db.scalars(select(Thread).where(Thread.id.in_(thread_ids)))
+    threads = await db.execute(THREAD_TEXTS, {"ids": thread_ids})
     return {
         thread.id: Surroundings(thread.title, [(thread.author_id, thread.body)])
         for thread in threads
@@ -54,20 +74,7 @@ async def load_message_surroundings(
     db: Transaction, message_ids: Sequence[UUID]
 ) -> dict[UUID, Surroundings]:
     """A workspace is private, so a moderator sees only the few messages before the reported one."""
-    earlier = aliased(Message)
-    rows = await db.execute(
-        select(Message.id, Collaboration.title, earlier.author_id, earlier.body)
-        .join(Collaboration, Collaboration.id == Message.collaboration_id)
-        .outerjoin(
-            earlier,
-            (earlier.collaboration_id == Message.collaboration_id)
-            & earlier.sequence.between(
-                Message.sequence - PRECEDING_MESSAGE_COUNT, Message.sequence - 1
-            ),
-        )
-        .where(Message.id.in_(message_ids))
-        .order_by(earlier.sequence)
-    )
+    rows = await db.execute(PRECEDING_MESSAGES, {"ids": message_ids})
     surroundings: dict[UUID, Surroundings] = {}
     for message_id, title, author_id, body in rows:
         entries = surroundings.setdefault(message_id, Surroundings(title)).entries

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, Uuid, any_, bindparam, func, select
 
 from teamwright.collaborations.models import Collaboration, CollaborationStatus
 from teamwright.community.models import Answer, Thread
@@ -17,40 +17,51 @@ from teamwright.workspace.team import TEAM
 
 MAX_HELD_ROLES = 10
 STARTED_STATUSES = (CollaborationStatus.IN_PROGRESS, CollaborationStatus.COMPLETED)
+MEMBER_ID = bindparam("member_id", type_=Uuid)
 TEAMMATES = TEAM.alias("teammates")
 
 
-def select_from_seats(member_id: UUID, *columns: Any) -> Select[Any]:
-    """Select `columns` over the member's seats in collaborations that are not hidden."""
+def select_from_seats(*columns: Any) -> Select[Any]:
+    """Select `columns` over the seats of `MEMBER_ID` in collaborations that are not hidden."""
     return (
         select(*columns)
         .select_from(TEAM)
         .join(Collaboration, Collaboration.id == TEAM.c.collaboration_id)
-        .where(TEAM.c.member_id == member_id, ~Collaboration.hidden)
+        .where(TEAM.c.member_id == MEMBER_ID, ~Collaboration.hidden)
     )
+
+
+IS_COMPLETED = Collaboration.status == CollaborationStatus.COMPLETED
+COMPLETED_IDS = select_from_seats(Collaboration.id).where(IS_COMPLETED).scalar_subquery()
+# PostgreSQL pushes an array condition into the union. For a join it reads every team.
+TEAMMATE_COUNT = select(func.count(TEAMMATES.c.member_id.distinct())).where(
+    TEAMMATES.c.collaboration_id == any_(func.array(COMPLETED_IDS)),
+    TEAMMATES.c.member_id != MEMBER_ID,
+)
+HELD_ROLES = (
+    select_from_seats(TEAM.c.role_name, func.count())
+    .where(Collaboration.status.in_(STARTED_STATUSES))
+    .group_by(TEAM.c.role_name)
+    .order_by(func.count().desc(), TEAM.c.role_name)
+    .limit(MAX_HELD_ROLES)
+)
+COMPLETED_COLLABORATIONS = select_from_seats(
+    Collaboration.id,
+    Collaboration.title,
+    Collaboration.type,
+    Collaboration.started_at,
+    Collaboration.ended_at,
+    TEAM.c.role_name,
+).where(IS_COMPLETED)
 
 
 async def count_teammates(db: Transaction, member_id: UUID) -> int:
     """Count the distinct members with whom `member_id` has completed a collaboration."""
-    count = await db.scalar(
-        select_from_seats(member_id, func.count(TEAMMATES.c.member_id.distinct()))
-        .join(TEAMMATES, TEAMMATES.c.collaboration_id == Collaboration.id)
-        .where(
-            Collaboration.status == CollaborationStatus.COMPLETED,
-            TEAMMATES.c.member_id != member_id,
-        )
-    )
-    return count or 0
+    return (await db.scalars(TEAMMATE_COUNT, {"member_id": member_id})).one()
 
 
 async def list_held_roles(db: Transaction, member_id: UUID) -> list[HeldRole]:
-    rows = await db.execute(
-        select_from_seats(member_id, TEAM.c.role_name, func.count())
-        .where(Collaboration.status.in_(STARTED_STATUSES))
-        .group_by(TEAM.c.role_name)
-        .order_by(func.count().desc(), TEAM.c.role_name)
-        .limit(MAX_HELD_ROLES)
-    )
+    rows = await db.execute(HELD_ROLES, {"member_id": member_id})
     return [HeldRole(name=name, count=count) for name, count in rows]
 
 
@@ -59,16 +70,10 @@ async def list_completed_collaborations(
 ) -> Page[CompletedCollaboration]:
     if PrivacyField.COLLABORATIONS not in view.profile.visible_fields:
         return Page(items=[])
-    statement = select_from_seats(
-        view.profile.id,
-        Collaboration.id,
-        Collaboration.title,
-        Collaboration.type,
-        Collaboration.started_at,
-        Collaboration.ended_at,
-        TEAM.c.role_name,
-    ).where(Collaboration.status == CollaborationStatus.COMPLETED)
-    rows, cursor = await fetch_page(db, statement, [Collaboration.ended_at, Collaboration.id], page)
+    sort_key = [Collaboration.ended_at, Collaboration.id]
+    rows, cursor = await fetch_page(
+        db, COMPLETED_COLLABORATIONS, sort_key, page, parameters={"member_id": view.profile.id}
+    )
     items = [CompletedCollaboration.model_validate(row) for row in rows]
     return Page(items=items, next_cursor=cursor)
 

@@ -2,14 +2,24 @@ import math
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import case
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import text
 
 from teamwright.context import Transaction
 from teamwright.database import get_current_time
 from teamwright.digests import compute_digest
 from teamwright.errors import RateLimitError
-from teamwright.rate_limits.models import RateLimitWindow
+
+# Plain SQL, because SQLAlchemy compiles an ON CONFLICT statement again on every execution.
+COUNT_REQUEST = text("""
+    INSERT INTO rate_limit_windows AS stored (key, request_count, expires_at)
+    VALUES (:key, 1, :expires_at)
+    ON CONFLICT (key) DO UPDATE SET
+        request_count =
+            CASE WHEN stored.expires_at <= :now THEN 1 ELSE stored.request_count + 1 END,
+        expires_at =
+            CASE WHEN stored.expires_at <= :now THEN :expires_at ELSE stored.expires_at END
+    RETURNING request_count, expires_at
+""")
 
 
 @dataclass(frozen=True)
@@ -23,24 +33,9 @@ class RateLimit:
 async def consume_rate_limit(db: Transaction, limit: RateLimit, subject: object) -> None:
     """Count one request by `subject`, or raise `RateLimitError`. A rollback undoes the count."""
     now = get_current_time()
-    is_expired = RateLimitWindow.expires_at <= now
+    key = compute_digest(db.context.settings, f"{limit.name}:{subject}")
     result = await db.execute(
-        insert(RateLimitWindow)
-        .values(
-            key=compute_digest(db.context.settings, f"{limit.name}:{subject}"),
-            request_count=1,
-            expires_at=now + limit.window,
-        )
-        .on_conflict_do_update(
-            index_elements=[RateLimitWindow.key],
-            set_={
-                "request_count": case((is_expired, 1), else_=RateLimitWindow.request_count + 1),
-                "expires_at": case(
-                    (is_expired, now + limit.window), else_=RateLimitWindow.expires_at
-                ),
-            },
-        )
-        .returning(RateLimitWindow.request_count, RateLimitWindow.expires_at)
+        COUNT_REQUEST, {"key": key, "now": now, "expires_at": now + limit.window}
     )
     request_count, expires_at = result.one()
     if request_count > limit.max_requests:

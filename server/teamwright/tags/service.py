@@ -1,13 +1,15 @@
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from typing import NamedTuple
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from teamwright.context import Transaction
 from teamwright.tags.models import Tag
 from teamwright.tags.schemas import TagKind, TagSuggestion
 from teamwright.text import normalize_key
+
+TAGS_BY_KEY = select(Tag).where(Tag.key.in_(bindparam("keys")))
 
 
 class ResolvedTags(NamedTuple):
@@ -19,12 +21,14 @@ class ResolvedTags(NamedTuple):
 
 async def find_tags(db: Transaction, names: Sequence[str]) -> dict[str, Tag]:
     """Return the existing tags among `names`, by key."""
-    tags = await db.scalars(select(Tag).where(Tag.key.in_([normalize_key(name) for name in names])))
+    if not names:
+        return {}
+    tags = await db.scalars(TAGS_BY_KEY, {"keys": [normalize_key(name) for name in names]})
     return {tag.key: tag for tag in tags}
 
 
-async def resolve_tags(db: Transaction, names: Sequence[str]) -> ResolvedTags:
-    """Return the id and display spelling of each name, creating the tags that are new."""
+async def find_or_create_tags(db: Transaction, names: Sequence[str]) -> dict[str, Tag]:
+    """Return a tag for each of `names`, by key."""
     names_by_key = {normalize_key(name): name for name in names}
     tags_by_key = await find_tags(db, names)
     # Concurrent transactions insert in key order, so they cannot deadlock.
@@ -33,8 +37,17 @@ async def resolve_tags(db: Transaction, names: Sequence[str]) -> ResolvedTags:
         rows = [{"key": key, "name": names_by_key[key]} for key in new_keys]
         await db.execute(insert(Tag).values(rows).on_conflict_do_nothing())
         tags_by_key = await find_tags(db, names)
-    tags = [tags_by_key[key] for key in names_by_key]
+    return tags_by_key
+
+
+def get_tags(tags_by_key: Mapping[str, Tag], names: Sequence[str]) -> ResolvedTags:
+    tags = [tags_by_key[key] for key in dict.fromkeys(map(normalize_key, names))]
     return ResolvedTags([tag.id for tag in tags], [tag.name for tag in tags])
+
+
+async def resolve_tags(db: Transaction, names: Sequence[str]) -> ResolvedTags:
+    """Return the id and display spelling of each name, creating the tags that are new."""
+    return get_tags(await find_or_create_tags(db, names), names)
 
 
 async def suggest_tags(

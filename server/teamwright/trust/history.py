@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import Date, cast, func, select
+from sqlalchemy import Date, bindparam, cast, func, select
 
 from teamwright.context import Transaction
 from teamwright.database import get_current_time
@@ -14,6 +14,13 @@ from teamwright.trust.ledger import clamp_score
 from teamwright.trust.models import TrustEvent, TrustEventKind
 
 HISTORY_DAY_COUNT = 90
+# Older events count toward the first day, which bounds the number of rows.
+EVENT_DAY = func.greatest(cast(TrustEvent.created_at, Date), bindparam("first_day", type_=Date))
+DAILY_POINTS = (
+    select(TrustEvent.kind, EVENT_DAY, func.sum(TrustEvent.points))
+    .where(TrustEvent.member_id == bindparam("member_id"))
+    .group_by(TrustEvent.kind, EVENT_DAY)
+)
 
 
 class DailyScore(Schema):
@@ -32,13 +39,7 @@ class TrustHistory:
 async def load_history(db: Transaction, member_id: UUID) -> TrustHistory:
     today = get_current_time().date()
     first_day = today - timedelta(days=HISTORY_DAY_COUNT - 1)
-    # Older events count toward the first day, which bounds the number of rows.
-    event_day = func.greatest(cast(TrustEvent.created_at, Date), first_day)
-    rows = await db.execute(
-        select(TrustEvent.kind, event_day, func.sum(TrustEvent.points))
-        .where(TrustEvent.member_id == member_id)
-        .group_by(TrustEvent.kind, event_day)
-    )
+    rows = await db.execute(DAILY_POINTS, {"member_id": member_id, "first_day": first_day})
     points_by_day: Counter[date] = Counter()
     points_by_kind: Counter[TrustEventKind] = Counter()
     for kind, day, points in rows:

@@ -31,7 +31,9 @@ class TrustEvent(Base):
     points: Mapped[int]
     # The collaboration, task, answer, upvote, endorsement or reported item that caused the event.
     source_id: Mapped[UUID]
-    collaboration_id: Mapped[UUID | None] = mapped_column(ForeignKey("collaborations.id"))
+    collaboration_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("collaborations.id"), index=True
+    )
     created_at: Mapped[CreatedAt]
 
 
@@ -43,7 +45,7 @@ class Endorsement(Base):
     )
 
     id: Mapped[PrimaryKey]
-    from_id: Mapped[MemberId]
+    from_id: Mapped[MemberId] = mapped_column(index=True)
     to_id: Mapped[MemberId] = mapped_column(index=True)
     collaboration_id: Mapped[CollaborationId]
     # The tag's display spelling.

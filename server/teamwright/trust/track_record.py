@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from teamwright.context import Transaction
 from teamwright.members.models import PrivacyField
@@ -13,6 +13,17 @@ from teamwright.schemas import Schema
 from teamwright.trust.models import Endorsement, TrustEvent, TrustEventKind
 
 COUNTED_KINDS = (TrustEventKind.COLLAB_COMPLETED, TrustEventKind.ANSWER_ACCEPTED)
+EVENT_COUNTS = (
+    select(TrustEvent.member_id, TrustEvent.kind, func.count())
+    .where(TrustEvent.member_id.in_(bindparam("member_ids")), TrustEvent.kind.in_(COUNTED_KINDS))
+    .group_by(TrustEvent.member_id, TrustEvent.kind)
+)
+ENDORSEMENT_COUNTS = (
+    select(Endorsement.to_id, Endorsement.skill, func.count())
+    .where(Endorsement.to_id.in_(bindparam("member_ids")))
+    .group_by(Endorsement.to_id, Endorsement.skill)
+    .order_by(func.count().desc(), Endorsement.skill)
+)
 
 
 class EndorsedSkill(Schema):
@@ -33,23 +44,14 @@ class TrackRecord(Schema):
 async def count_events(
     db: Transaction, member_ids: list[UUID]
 ) -> dict[tuple[UUID, TrustEventKind], int]:
-    rows = await db.execute(
-        select(TrustEvent.member_id, TrustEvent.kind, func.count())
-        .where(TrustEvent.member_id.in_(member_ids), TrustEvent.kind.in_(COUNTED_KINDS))
-        .group_by(TrustEvent.member_id, TrustEvent.kind)
-    )
+    rows = await db.execute(EVENT_COUNTS, {"member_ids": member_ids})
     return defaultdict(int, {(member_id, kind): count for member_id, kind, count in rows})
 
 
 async def load_endorsed_skills(
     db: Transaction, member_ids: list[UUID]
 ) -> dict[UUID, list[EndorsedSkill]]:
-    rows = await db.execute(
-        select(Endorsement.to_id, Endorsement.skill, func.count())
-        .where(Endorsement.to_id.in_(member_ids))
-        .group_by(Endorsement.to_id, Endorsement.skill)
-        .order_by(func.count().desc(), Endorsement.skill)
-    )
+    rows = await db.execute(ENDORSEMENT_COUNTS, {"member_ids": member_ids})
     skills_by_member = defaultdict(list)
     for member_id, skill, count in rows:
         skills_by_member[member_id].append(EndorsedSkill(skill=skill, count=count))
