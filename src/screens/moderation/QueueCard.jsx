@@ -8,6 +8,7 @@ import { Tag, TagRow } from '../../components/display/Tag';
 import { Text } from '../../components/display/Text';
 import { Card } from '../../components/layout/Card';
 import { formatDate, formatTimeAgo } from '../../utils/dates';
+import { joinFacts } from '../../utils/facts';
 import { ItemContext, ReportedVersions } from './ReportedContent';
 import { useQueueActions } from './useQueueActions';
 
@@ -57,14 +58,14 @@ function ReportRow({ report }) {
 export function QueueCard({ item }) {
   const { t } = useTranslation('moderation');
   const { menuActions, makeDecision, pendingDecision } = useQueueActions(item);
-  const authorFacts = [
+  const authorFacts = joinFacts(
     t('queue.posted', {
       date: formatDate(item.postedAt),
       context: item.targetType,
     }),
     item.upheldItemCount > 0 &&
       t('queue.upheldBefore', { count: item.upheldItemCount }),
-  ];
+  );
 
   return (
     <Card className="gap-3">
@@ -75,10 +76,7 @@ export function QueueCard({ item }) {
         <OverflowMenu actions={menuActions} />
       </View>
       <ItemContext item={item} />
-      <MemberRow
-        member={item.author}
-        subtitle={authorFacts.filter(Boolean).join(' · ')}
-      />
+      <MemberRow member={item.author} subtitle={authorFacts} />
       <ReportedVersions versions={item.versions} />
       <Text variant="label" role="heading">
         {t('queue.reportCount', { count: item.reports.length })}

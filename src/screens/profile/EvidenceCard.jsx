@@ -6,7 +6,8 @@ import { Text } from '../../components/display/Text';
 import { Card } from '../../components/layout/Card';
 import { TYPE_STYLES } from '../../constants/collaborations';
 import { formatDate } from '../../utils/dates';
-import { formatDuration, formatMonthRange, joinDetails } from './formatting';
+import { joinFacts } from '../../utils/facts';
+import { formatDuration, formatMonthRange } from './formatting';
 import { KIND_STYLES } from './kindStyles';
 
 /** An icon, a title and lines of detail. `children` trail them. */
@@ -43,10 +44,7 @@ export function CompletedCollaborationCard({ collaboration }) {
         {...TYPE_STYLES[type]}
         title={title}
         details={[
-          joinDetails(
-            roleName ?? t('owner'),
-            formatDuration(startedAt, endedAt),
-          ),
+          joinFacts(roleName ?? t('owner'), formatDuration(startedAt, endedAt)),
           formatMonthRange(startedAt, endedAt),
         ]}
       />
@@ -66,7 +64,7 @@ export function AcceptedAnswerCard({ answer }) {
         {...KIND_STYLES.answer_accepted}
         title={answer.threadTitle}
         details={[
-          joinDetails(
+          joinFacts(
             formatDate(answer.createdAt),
             answer.upvotes > 0 && upvotes,
           ),

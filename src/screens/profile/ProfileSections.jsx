@@ -7,9 +7,9 @@ import { Tag, TagRow } from '../../components/display/Tag';
 import { Text } from '../../components/display/Text';
 import { Card } from '../../components/layout/Card';
 import { SectionHeader } from '../../components/layout/Headers';
+import { joinFacts } from '../../utils/facts';
 import { AcceptedAnswerCard, CompletedCollaborationCard } from './EvidenceCard';
 import { FirstPointsCard } from './FirstPointsCard';
-import { joinDetails } from './formatting';
 import { ScoreCard } from './ScoreCard';
 
 const FIGURE_NAMES = [
@@ -67,7 +67,7 @@ function SkillsSection({ skills, endorsedSkills }) {
             key={skill}
             tone="success"
             icon="check-decagram"
-            label={joinDetails(skill, count)}
+            label={joinFacts(skill, count)}
             accessible
             role="img"
             aria-label={t('endorsedSkill', { skill, count })}

@@ -3,7 +3,7 @@ import { Chip, ChipGroup } from '../../components/controls/Chip';
 import { MemberRow } from '../../components/display/MemberRow';
 import { Tag, TagRow } from '../../components/display/Tag';
 import { Card } from '../../components/layout/Card';
-import { joinDetails } from './formatting';
+import { joinFacts } from '../../utils/facts';
 
 /** Lets the member choose one skill. Pressing the chosen skill clears it. */
 export function TeammateCard({ teammate, selectedSkill, onSelectSkill }) {
@@ -14,7 +14,7 @@ export function TeammateCard({ teammate, selectedSkill, onSelectSkill }) {
     <Card>
       <MemberRow
         member={member}
-        subtitle={joinDetails(
+        subtitle={joinFacts(
           roleName ?? t('owner'),
           doneTaskCount > 0 && doneTasks,
         )}

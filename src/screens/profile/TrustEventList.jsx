@@ -9,8 +9,8 @@ import { Card } from '../../components/layout/Card';
 import { QueryList } from '../../components/layout/QueryList';
 import { ENUMS } from '../../constants/api';
 import { formatDate } from '../../utils/dates';
+import { joinFacts } from '../../utils/facts';
 import { EvidenceRow } from './EvidenceCard';
-import { joinDetails } from './formatting';
 import { KIND_STYLES } from './kindStyles';
 import { Points } from './Points';
 
@@ -33,7 +33,7 @@ function EventCard({ event }) {
           name: event.endorser?.displayName,
           detail: event.detail,
         })}
-        details={[joinDetails(formatDate(event.createdAt), event.subjectTitle)]}
+        details={[joinFacts(formatDate(event.createdAt), event.subjectTitle)]}
       >
         <Points points={event.points} />
       </EvidenceRow>

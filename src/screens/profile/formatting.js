@@ -31,7 +31,3 @@ export function formatDuration(start, end) {
   const count = Math.round(duration.as(unit));
   return t(`profile:duration.${unit}`, { count });
 }
-
-export function joinDetails(...details) {
-  return details.filter(Boolean).join(' · ');
-}
