@@ -52,16 +52,18 @@ function LegalLink({ page }) {
 }
 
 /** `action` holds Button props. `notice` is an outcome of `usePlanActions`, or a store state. */
-export function PlansFooter({ notice, action }) {
+export function PlansFooter({ notice, action, isBuying }) {
   const { t } = useTranslation('plans');
   return (
     <ScreenFooter>
       {notice && <PlansNotice notice={notice} />}
       <Button {...action} />
       <View className="-my-2 flex-row flex-wrap items-center justify-center gap-x-1.5">
-        <Text variant="caption" color="muted">
-          {t('renewsUntilCancelled')}
-        </Text>
+        {isBuying && (
+          <Text variant="caption" color="muted">
+            {t('renewsUntilCancelled')}
+          </Text>
+        )}
         <LegalLink page="terms" />
         <LegalLink page="privacy" />
       </View>

@@ -19,7 +19,8 @@ export function PlansScreen({ navigation, route }) {
   const statusQuery = useBillingStatus();
   const actions = usePlanActions({
     currentProductId: statusQuery.data?.subscription?.product.id,
-    onPlanActive: () => limitName && navigation.goBack(),
+    onPlanActive: () =>
+      limitName && navigation.isFocused() && navigation.goBack(),
   });
 
   return (
@@ -29,7 +30,7 @@ export function PlansScreen({ navigation, route }) {
           variant="link"
           label={t('restore')}
           isBusy={actions.busyAction === 'restore'}
-          onPress={actions.restore}
+          onPress={actions.restorePurchases}
         />
       </ScreenHeader>
       <QueryState query={statusQuery}>

@@ -68,7 +68,7 @@ export function useFooterContent({
         price: product.displayPrice,
       }),
       isBusy: busyAction === 'buy',
-      onPress: () => actions.buy(product.id),
+      onPress: () => actions.buyProduct(product.id),
     };
   }
 
@@ -77,7 +77,7 @@ export function useFooterContent({
       return {
         label: t('confirmAgain'),
         isBusy: busyAction === 'confirm',
-        onPress: () => actions.confirm(outcome.purchase),
+        onPress: () => actions.confirmPayment(outcome.purchase),
       };
     }
     // A second purchase could be charged along with the pending one.
@@ -98,7 +98,7 @@ export function useFooterContent({
         label: t(isCancelling ? 'cancelSubscription' : 'manageSubscription'),
         variant: 'secondary',
         isBusy: busyAction === 'manage',
-        onPress: () => actions.manage(subscription.product.id),
+        onPress: () => actions.manageSubscription(subscription.product.id),
       };
     }
     return {
@@ -109,5 +109,5 @@ export function useFooterContent({
   }
 
   const notice = getNotice();
-  return { notice, action: getAction(notice) };
+  return { notice, action: getAction(notice), isBuying };
 }

@@ -101,10 +101,11 @@ export function usePlanActions({ currentProductId, onPlanActive }) {
   }
 
   return {
-    buy: productId => startAction('buy', () => buyProduct(productId)),
-    confirm: purchase => startAction('confirm', () => confirmPayment(purchase)),
-    restore: () => startAction('restore', restorePurchases),
-    manage: productId =>
+    buyProduct: productId => startAction('buy', () => buyProduct(productId)),
+    confirmPayment: purchase =>
+      startAction('confirm', () => confirmPayment(purchase)),
+    restorePurchases: () => startAction('restore', restorePurchases),
+    manageSubscription: productId =>
       startAction('manage', () => manageSubscription(productId)),
     busyAction: action.isPending ? action.variables.name : null,
     outcome: getOutcome(),
