@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { client } from './client';
 import { createListOptions, createQueryOptions } from './queryOptions';
+import { useResultsPlaceholder } from './useResultsPlaceholder';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -23,21 +24,20 @@ function getPostPath(post) {
 }
 
 /**
- * `query.data` holds `Schemas['ThreadSummary']` items. `total` is the first
+ * `query.data` holds `Schemas['ThreadSummary']` items. `firstPage` is a
  * `Schemas['ThreadPage']`, which has the count.
  */
 export function useThreads(filters) {
-  const options = createListOptions(
-    [...LISTS_KEY, filters],
-    '/threads',
-    filters,
-  );
+  const options = {
+    ...createListOptions([...LISTS_KEY, filters], '/threads', filters),
+    placeholderData: useResultsPlaceholder(),
+  };
   const query = useInfiniteQuery(options);
-  const { data: total } = useInfiniteQuery({
+  const { data: firstPage } = useInfiniteQuery({
     ...options,
     select: data => data.pages[0],
   });
-  return { query, total };
+  return { query, firstPage };
 }
 
 export function usePopularThreadTags() {

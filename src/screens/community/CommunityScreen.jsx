@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { useThreads } from '../../api/threads';
 import { Button } from '../../components/controls/Button';
 import { FloatingButton } from '../../components/controls/FloatingButton';
@@ -11,45 +12,55 @@ import { TabHeader } from '../../components/layout/Headers';
 import { QueryList } from '../../components/layout/QueryList';
 import { Screen } from '../../components/layout/Screen';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useResultListRef } from '../../hooks/useResultListRef';
 import { ActivityButton } from '../activity/ActivityButton';
 import { ThreadCard } from './ThreadCard';
 import { KindFilter, SortMenu, TagFilter } from './ThreadFilters';
 
 const renderThread = ({ item }) => <ThreadCard thread={item} />;
 
-function ThreadCount({ total }) {
+function ThreadCount({ page, isLoading }) {
   const { t } = useTranslation('community');
+  const countKey = page?.isCountCapped ? 'list.cappedCount' : 'list.count';
   return (
-    <Text variant="caption" color="muted" aria-live="polite" className="grow">
-      {total &&
-        t(total.isCountCapped ? 'list.cappedCount' : 'list.count', {
-          count: total.totalCount,
-        })}
-    </Text>
+    <View aria-live="polite" className="grow items-start">
+      {isLoading && (
+        <ActivityIndicator size={16} aria-label={t('states.loading')} />
+      )}
+      {page && !isLoading && (
+        <Text variant="caption" color="muted">
+          {t(countKey, { count: page.totalCount })}
+        </Text>
+      )}
+    </View>
   );
 }
 
 function NoThreads({ isFiltered, onClearFilters, onStart }) {
   const { t } = useTranslation('community');
   return isFiltered ? (
-    <View className="grow items-center">
-      <EmptyState
-        icon="magnify"
-        tone="neutral"
-        title={t('list.noResultsTitle')}
-        message={t('list.noResultsMessage')}
-        action={{
-          label: t('actions.clearFilters'),
-          variant: 'secondary',
-          onPress: onClearFilters,
-        }}
-      />
-      <Button
-        variant="link"
-        icon="pencil"
-        label={t('newThread')}
-        onPress={onStart}
-      />
+    <View className="grow justify-center">
+      <View className="items-center">
+        <EmptyState
+          icon="magnify"
+          tone="neutral"
+          title={t('list.noResultsTitle')}
+          message={t('list.noResultsMessage')}
+          action={{
+            label: t('actions.clearFilters'),
+            variant: 'secondary',
+            onPress: onClearFilters,
+          }}
+        />
+        <View className="-mt-6">
+          <Button
+            variant="link"
+            icon="pencil"
+            label={t('newThread')}
+            onPress={onStart}
+          />
+        </View>
+      </View>
     </View>
   ) : (
     <EmptyState
@@ -68,7 +79,9 @@ export function CommunityScreen({ navigation, route }) {
   const [sort, setSort] = useState('newest');
   const [searchText, setSearchText] = useState('');
   const q = useDebouncedValue(searchText.trim()) || undefined;
-  const { query, total } = useThreads({ q, kind, tag, sort });
+  const filters = useMemo(() => ({ q, kind, tag, sort }), [q, kind, tag, sort]);
+  const { query, firstPage } = useThreads(filters);
+  const listRef = useResultListRef(filters);
   const isFiltered = Boolean(q || kind || tag);
   const isCommunityEmpty = !isFiltered && query.data?.length === 0;
   // The other states have their own button, which the floating one would cover on a small phone.
@@ -98,14 +111,16 @@ export function CommunityScreen({ navigation, route }) {
         onChange={value => navigation.setParams({ kind: value })}
       />
       <QueryList
-        // Each result starts at its top.
-        key={JSON.stringify([q, kind, tag, sort])}
+        ref={listRef}
         query={query}
         renderItem={renderThread}
         header={
           isCommunityEmpty ? null : (
             <View className="-mb-3 -mt-1 flex-row items-center gap-4">
-              <ThreadCount total={total} />
+              <ThreadCount
+                page={firstPage}
+                isLoading={query.isPlaceholderData}
+              />
               <TagFilter
                 tag={tag}
                 onChange={value => navigation.setParams({ tag: value })}

@@ -21,10 +21,10 @@ function AnswerComposer({ threadId, onPosted }) {
   const createAnswer = useCreateAnswer(threadId);
 
   async function postAnswer(body) {
-    await createAnswer.mutateAsync(body);
+    const answer = await createAnswer.mutateAsync(body);
     Keyboard.dismiss();
     showToast(t('answer.posted'));
-    onPosted();
+    onPosted(answer);
   }
 
   return (
@@ -47,12 +47,12 @@ function ThreadContent({ thread, answersQuery, onRefresh }) {
   const { t } = useTranslation('community');
   const isOwn = useCurrentMember().id === thread.author.id;
   const listRef = useRef();
-  const isScrollPending = useRef(false);
+  const newAnswerIdRef = useRef(null);
 
   // A new answer is the last row, and its height is known only after layout.
   function scrollToNewAnswer(_width, height) {
-    if (isScrollPending.current) {
-      isScrollPending.current = false;
+    if (answersQuery.data?.some(({ id }) => id === newAnswerIdRef.current)) {
+      newAnswerIdRef.current = null;
       listRef.current.scrollToOffset({ offset: height });
     }
   }
@@ -85,8 +85,11 @@ function ThreadContent({ thread, answersQuery, onRefresh }) {
       {!thread.hidden && (
         <AnswerComposer
           threadId={thread.id}
-          onPosted={() => {
-            isScrollPending.current = true;
+          onPosted={answer => {
+            // With pages left to load, the scroll would interrupt the member later.
+            newAnswerIdRef.current = answersQuery.hasNextPage
+              ? null
+              : answer.id;
           }}
         />
       )}
