@@ -1,6 +1,6 @@
-// CommonJS, because tailwind.config.js reads this file too.
+// tailwind.config.js reads this file too.
 
-const PALETTES = {
+export const PALETTES = {
   light: {
     background: '#f9fafb',
     surface: '#ffffff',
@@ -43,21 +43,21 @@ const PALETTES = {
   },
 };
 
-const LOGO_COLORS = {
+export const LOGO_COLORS = {
   background: '#1f5ae0',
   letter: '#ffffff',
   dot: '#6ee7b7',
 };
 
 // Each name is both the file name (Android) and the PostScript name (iOS).
-const FONTS = {
+export const FONTS = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
   semibold: 'Inter-SemiBold',
   serif: 'NotoSerif-SemiBold',
 };
 
-const TEXT_STYLES = {
+export const TEXT_STYLES = {
   display: { fontFamily: FONTS.serif, fontSize: 32, lineHeight: 40 },
   title: { fontFamily: FONTS.serif, fontSize: 24, lineHeight: 31 },
   heading: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 23 },
@@ -70,18 +70,7 @@ const TEXT_STYLES = {
   tag: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 18 },
 };
 
-const RADII = { control: 12, card: 16, sheet: 24 };
-const GUTTER = 20;
-const GAP = 12;
-const MIN_TOUCH_TARGET = 44;
-
-module.exports = {
-  PALETTES,
-  LOGO_COLORS,
-  FONTS,
-  TEXT_STYLES,
-  RADII,
-  GUTTER,
-  GAP,
-  MIN_TOUCH_TARGET,
-};
+export const RADII = { control: 12, card: 16, sheet: 24 };
+export const GUTTER = 20;
+export const GAP = 12;
+export const MIN_TOUCH_TARGET = 44;
