@@ -4,7 +4,7 @@ export const TYPE_STYLES = {
   project: { icon: 'widgets', tone: 'primary' },
   business: { icon: 'rocket-launch', tone: 'accent' },
   career_growth: { icon: 'trending-up', tone: 'success' },
-  research: { icon: 'flask', tone: 'warning' },
+  research: { icon: 'flask-empty', tone: 'warning' },
 };
 
 export const MODEL_STYLES = {
