@@ -11,6 +11,9 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from teamwright.config import DatabaseSettings
 
+# The routes run about 300 distinct statements. By default a connection keeps 100 prepared.
+STATEMENT_CACHE_SIZE = 1000
+
 
 def get_current_time() -> datetime:
     return datetime.now(UTC)
@@ -68,6 +71,10 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         max_overflow=0,
         # Bound parameters hold personal data, and exception messages reach the log.
         hide_parameters=True,
-        # JIT compilation takes longer than the ranking query that triggers it.
-        connect_args={"server_settings": {"jit": "off", "timezone": "UTC"}},
+        query_cache_size=STATEMENT_CACHE_SIZE,
+        connect_args={
+            "prepared_statement_cache_size": STATEMENT_CACHE_SIZE,
+            # JIT compilation takes longer than the ranking query that triggers it.
+            "server_settings": {"jit": "off", "timezone": "UTC"},
+        },
     )

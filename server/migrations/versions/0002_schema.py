@@ -894,6 +894,7 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_tasks_assignee_id"), "tasks", ["assignee_id"], unique=False)
+    op.create_index(op.f("ix_tasks_creator_id"), "tasks", ["creator_id"], unique=False)
     op.create_table(
         "trust_events",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1110,6 +1111,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_trust_events_member_id_created_at"), table_name="trust_events")
     op.drop_index(op.f("ix_trust_events_collaboration_id"), table_name="trust_events")
     op.drop_table("trust_events")
+    op.drop_index(op.f("ix_tasks_creator_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_assignee_id"), table_name="tasks")
     op.drop_table("tasks")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")

@@ -4,8 +4,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import bindparam, delete, insert, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from teamwright.collaborations.listing_models import (
@@ -23,6 +22,15 @@ from teamwright.search import build_search_vector
 
 # Fills the rows of `Listing.role_skill_ids` to one length. No tag has this id.
 PADDING_ID = 0
+
+# Each sets the columns that its parameters name.
+LISTING_UPDATES = {
+    table: update(table)
+    .where(table.collaboration_id == bindparam("listed_id"))
+    .returning(table.collaboration_id)
+    .execution_options(synchronize_session=False)
+    for table in LISTING_TABLES
+}
 
 
 def build_role_skill_matrix(roles: Sequence[Role]) -> list[list[int]]:
@@ -71,20 +79,20 @@ def build_owner_columns(owner: Member) -> dict[str, Any]:
 
 
 async def refresh_listing(db: Transaction, collaboration: Collaboration) -> None:
-    """Call this in every transaction that changes `collaboration`, its roles or their seats."""
+    """Call this in every transaction that changes `collaboration`, its roles or their seats.
+
+    The caller holds the collaboration's lock, so no other transaction inserts its listing.
+    """
     if collaboration.status is not CollaborationStatus.OPEN or collaboration.hidden:
         for table in LISTING_TABLES:
             await db.execute(delete(table).where(table.collaboration_id == collaboration.id))
         return
     roles = await list_roles(db, collaboration.id)
-    owner_columns = build_owner_columns(await db.get_one(Member, collaboration.owner_id))
     for table, columns in build_collaboration_columns(collaboration, roles).items():
-        # An update skips `owner_columns`, which can be stale unless the caller locked the owner.
-        await db.execute(
-            insert(table)
-            .values(columns | owner_columns)
-            .on_conflict_do_update(index_elements=[table.collaboration_id], set_=columns)
-        )
+        # An update skips the owner's columns, which can be stale unless the owner is locked.
+        if not await db.scalar(LISTING_UPDATES[table], columns | {"listed_id": collaboration.id}):
+            owner = await db.get_one(Member, collaboration.owner_id)
+            await db.execute(insert(table), columns | build_owner_columns(owner))
 
 
 async def refresh_owner_listings(db: AsyncSession, owner_id: UUID) -> None:

@@ -33,7 +33,10 @@ def crop_upright_square(photo: bytes) -> Image.Image:
         image.draft("RGB", AVATAR_SIZE)
         if image.width * image.height > MAX_DECODED_PIXELS:
             raise InvalidInputError(TOO_MANY_PIXELS)
-        return ImageOps.fit(ImageOps.exif_transpose(image).convert("RGBA"), AVATAR_SIZE)
+        # Resizing takes twice as long with an alpha channel.
+        mode = "RGBA" if image.has_transparency_data else "RGB"
+        upright = ImageOps.exif_transpose(image).convert(mode)
+        return ImageOps.fit(upright, AVATAR_SIZE).convert("RGBA")
 
 
 def encode_avatar(photo: bytes) -> bytes:

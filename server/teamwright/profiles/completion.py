@@ -17,7 +17,7 @@ from teamwright.collaborations.models import (
 from teamwright.context import Transaction
 from teamwright.database import get_current_time
 from teamwright.errors import ConflictError, ForbiddenError, NotFoundError
-from teamwright.members.blocks import is_blocked, select_blocked_ids
+from teamwright.members.blocks import BLOCKED_IDS, is_blocked
 from teamwright.members.locking import lock_members
 from teamwright.members.models import Member
 from teamwright.members.schemas import MemberProfile
@@ -28,7 +28,7 @@ from teamwright.profiles.schemas import Completion, CompletionTeammate, Endorsem
 from teamwright.tags.service import resolve_tags
 from teamwright.trust.ledger import POINTS, award_points
 from teamwright.trust.models import Endorsement, TrustEventKind
-from teamwright.workspace.team import list_team
+from teamwright.workspace.team import list_teammates
 
 MAX_SUGGESTED_SKILLS = 8
 # For a teammate whose skills are hidden and whose role names none.
@@ -74,11 +74,11 @@ def suggest_skills(profile: MemberProfile, role_skills: list[str]) -> list[str]:
 
 
 async def list_endorsable_teammates(
-    db: Transaction, giver: Member, collaboration_id: UUID
+    db: Transaction, giver: Member, collaboration: Collaboration
 ) -> list[CompletionTeammate]:
-    role_skills = await load_role_skills(db, collaboration_id)
-    given_skills = await load_given_skills(db, collaboration_id, giver.id)
-    excluded_ids = {giver.id, *await db.scalars(select_blocked_ids(giver.id))}
+    role_skills = await load_role_skills(db, collaboration.id)
+    given_skills = await load_given_skills(db, collaboration.id, giver.id)
+    excluded_ids = {giver.id, *await db.scalars(BLOCKED_IDS, {"member_id": giver.id})}
     return [
         CompletionTeammate(
             member=seat.member,
@@ -87,7 +87,7 @@ async def list_endorsable_teammates(
             suggested_skills=suggest_skills(seat.member, role_skills.get(seat.member.id, [])),
             endorsed_skill=given_skills.get(seat.member.id),
         )
-        for seat in await list_team(db, giver, collaboration_id)
+        for seat in await list_teammates(db, giver, collaboration)
         if seat.member.id not in excluded_ids and not seat.member.is_deleted
     ]
 
@@ -99,7 +99,7 @@ async def load_completion(db: Transaction, member: Member, collaboration_id: UUI
         completion_points=POINTS[TrustEventKind.COLLAB_COMPLETED],
         endorsement_points=POINTS[TrustEventKind.ENDORSEMENT],
         is_seen=await db.get(CompletionView, (member.id, collaboration_id)) is not None,
-        teammates=await list_endorsable_teammates(db, member, collaboration_id),
+        teammates=await list_endorsable_teammates(db, member, collaboration),
     )
 
 

@@ -21,7 +21,7 @@ class Task(Base):
     id: Mapped[PrimaryKey]
     collaboration_id: Mapped[CollaborationId]
     client_id: Mapped[str]
-    creator_id: Mapped[MemberId]
+    creator_id: Mapped[MemberId] = mapped_column(index=True)
     title: Mapped[str]
     assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"), index=True)
     due_date: Mapped[date | None]

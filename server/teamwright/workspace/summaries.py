@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from teamwright.collaborations.access import load_workspace
 from teamwright.collaborations.models import ACTIVE_STATUSES, Collaboration, Milestone
@@ -20,18 +20,19 @@ WORKSPACE_COUNTS = select(
     TASK_COUNT.where(Task.deleted_at.is_(None)).label("task_count"),
     TASK_COUNT.where(IS_DONE).label("done_task_count"),
     UNREAD_COUNT.label("unread_count"),
+).where(Collaboration.id.in_(bindparam("collaboration_ids")))
+NEXT_MILESTONES = (
+    select(Milestone.__table__)
+    .where(Milestone.collaboration_id.in_(bindparam("collaboration_ids")), ~Milestone.done)
+    .distinct(Milestone.collaboration_id)
+    .order_by(Milestone.collaboration_id, *MILESTONE_ORDER)
 )
 
 
 async def load_next_milestones(
     db: Transaction, collaboration_ids: Sequence[UUID]
 ) -> dict[UUID, WorkspaceMilestone]:
-    rows = await db.execute(
-        select(Milestone.__table__)
-        .where(Milestone.collaboration_id.in_(collaboration_ids), ~Milestone.done)
-        .distinct(Milestone.collaboration_id)
-        .order_by(Milestone.collaboration_id, *MILESTONE_ORDER)
-    )
+    rows = await db.execute(NEXT_MILESTONES, {"collaboration_ids": collaboration_ids})
     return {row.collaboration_id: WorkspaceMilestone.model_validate(row) for row in rows}
 
 
@@ -41,7 +42,7 @@ async def load_workspace_summaries(
     """The caller passes only collaborations whose team includes `member_id`."""
     next_milestones = await load_next_milestones(db, collaboration_ids)
     rows = await db.execute(
-        WORKSPACE_COUNTS.where(Collaboration.id.in_(collaboration_ids)), {"member_id": member_id}
+        WORKSPACE_COUNTS, {"member_id": member_id, "collaboration_ids": collaboration_ids}
     )
     return {
         row.id: WorkspaceSummary(

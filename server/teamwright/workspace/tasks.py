@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 
 from teamwright.collaborations.access import list_team_ids, load_workspace, require_active_status
 from teamwright.collaborations.models import Collaboration
@@ -23,6 +23,13 @@ from teamwright.workspace.task_lists import IS_OPEN, describe_task
 
 MAX_TASKS = 1000
 
+IS_IN_WORKSPACE = Task.collaboration_id == bindparam("collaboration_id")
+REFERENCE_BY_ID = select(Task.collaboration_id, Task.client_id).where(
+    Task.id == bindparam("task_id")
+)
+TASK_BY_REFERENCE = select(Task).where(IS_IN_WORKSPACE, Task.client_id == bindparam("client_id"))
+TASK_COUNT = select(func.count()).where(IS_IN_WORKSPACE, Task.deleted_at.is_(None))
+
 
 class TaskNotFoundError(NotFoundError):
     def __init__(self) -> None:
@@ -30,20 +37,15 @@ class TaskNotFoundError(NotFoundError):
 
 
 async def load_task_reference(db: Transaction, task_id: UUID) -> TaskReference:
-    columns = select(Task.collaboration_id, Task.client_id).where(Task.id == task_id)
-    row = (await db.execute(columns)).first()
+    row = (await db.execute(REFERENCE_BY_ID, {"task_id": task_id})).first()
     if row is None:
         raise TaskNotFoundError
     return TaskReference.model_validate(row)
 
 
 async def find_task(db: Transaction, reference: TaskReference) -> Task | None:
-    tasks = await db.scalars(
-        select(Task).where(
-            Task.collaboration_id == reference.collaboration_id,
-            Task.client_id == reference.client_id,
-        )
-    )
+    parameters = {"collaboration_id": reference.collaboration_id, "client_id": reference.client_id}
+    tasks = await db.scalars(TASK_BY_REFERENCE, parameters)
     return tasks.first()
 
 
@@ -98,11 +100,7 @@ async def add_task(db: Transaction, creator: Member, upsert: TaskUpsert) -> Task
         if upsert.change_id:
             raise TaskNotFoundError
         raise InvalidInputError({"title": "Give the task a title."})
-    task_count = await db.scalar(
-        select(func.count()).where(
-            Task.collaboration_id == upsert.collaboration_id, Task.deleted_at.is_(None)
-        )
-    )
+    task_count = await db.scalar(TASK_COUNT, {"collaboration_id": upsert.collaboration_id})
     if (task_count or 0) >= MAX_TASKS:
         message = f"A workspace holds up to {MAX_TASKS:,} tasks. Delete some to add more."
         raise ConflictError("too_many_tasks", message)

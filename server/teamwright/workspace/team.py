@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, null, select, union_all, update
+from sqlalchemy import bindparam, func, null, select, union_all, update
 
 from teamwright.collaborations.access import load_workspace, require_active_status
 from teamwright.collaborations.models import Collaboration, Membership, MembershipStatus, Role
@@ -35,20 +35,22 @@ TEAM = union_all(
 TASK_COUNT = select(func.count()).where(
     Task.collaboration_id == TEAM.c.collaboration_id, Task.assignee_id == TEAM.c.member_id
 )
-TEAM_WITH_TASK_COUNTS = select(
-    TEAM,
-    TASK_COUNT.where(IS_OPEN).label("open_task_count"),
-    TASK_COUNT.where(IS_DONE).label("done_task_count"),
-).order_by(TEAM.c.role_name.is_not(None), TEAM.c.joined_at, TEAM.c.member_id)
+TEAM_WITH_TASK_COUNTS = (
+    select(
+        TEAM,
+        TASK_COUNT.where(IS_OPEN).label("open_task_count"),
+        TASK_COUNT.where(IS_DONE).label("done_task_count"),
+    )
+    .where(TEAM.c.collaboration_id == bindparam("collaboration_id"))
+    .order_by(TEAM.c.role_name.is_not(None), TEAM.c.joined_at, TEAM.c.member_id)
+)
 
 
-async def list_team(
-    db: Transaction, viewer: Member, collaboration_id: UUID
+async def list_teammates(
+    db: Transaction, viewer: Member, collaboration: Collaboration
 ) -> list[WorkspaceMember]:
     """Return the owner, then the active members in the order they joined."""
-    collaboration = await load_workspace(db, viewer, collaboration_id)
-    statement = TEAM_WITH_TASK_COUNTS.where(TEAM.c.collaboration_id == collaboration_id)
-    rows = (await db.execute(statement)).all()
+    rows = (await db.execute(TEAM_WITH_TASK_COUNTS, {"collaboration_id": collaboration.id})).all()
     profiles = await load_member_profiles(db, [row.member_id for row in rows], viewer.id)
     return [
         WorkspaceMember(
@@ -62,6 +64,12 @@ async def list_team(
         )
         for row in rows
     ]
+
+
+async def list_team(
+    db: Transaction, viewer: Member, collaboration_id: UUID
+) -> list[WorkspaceMember]:
+    return await list_teammates(db, viewer, await load_workspace(db, viewer, collaboration_id))
 
 
 async def update_responsibilities(
@@ -90,7 +98,7 @@ async def update_responsibilities(
         )
     await db.flush()
     broadcast_collaboration_change(db, collaboration_id)
-    for teammate in await list_team(db, editor, collaboration_id):
+    for teammate in await list_teammates(db, editor, collaboration):
         if teammate.member.id == member_id:
             return teammate
     raise NotFoundError("This member is no longer on the team.")
