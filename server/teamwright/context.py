@@ -11,7 +11,7 @@ from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from teamwright.config import Settings
-from teamwright.database import is_database_unavailable
+from teamwright.database import is_database_unavailable, is_deadlock
 from teamwright.errors import ServiceUnavailableError
 from teamwright.services import Services
 
@@ -43,6 +43,10 @@ async def open_transaction(context: AppContext) -> AsyncIterator[Transaction]:
             yield db
             await db.commit()
     except Exception as error:
+        if is_deadlock(error):
+            logger.exception("database_deadlock")
+            message = "Someone changed this at the same moment. Try again."
+            raise ServiceUnavailableError("concurrent_change", message) from error
         if not is_database_unavailable(error):
             raise
         logger.warning("database_unavailable", error_type=type(error).__name__)

@@ -64,6 +64,12 @@ def is_database_unavailable(error: Exception) -> bool:
     return isinstance(error, (*CONNECT_ERRORS, exc.TimeoutError))
 
 
+def is_deadlock(error: Exception) -> bool:
+    """True if PostgreSQL aborted this transaction to let a conflicting one finish."""
+    sqlstate = getattr(error.orig, "sqlstate", None) if isinstance(error, exc.DBAPIError) else None
+    return bool(sqlstate == asyncpg.DeadlockDetectedError.sqlstate)
+
+
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
     return create_async_engine(
         make_url(settings.database_url).set(drivername="postgresql+asyncpg"),

@@ -1,7 +1,8 @@
+import asyncio
 import socket
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import func, select, text
 
 from dev.services import create_dev_services
 from dev.settings import create_dev_settings
@@ -29,3 +30,17 @@ async def test_service_recovers_from_a_lost_connection(context, client):
             await db.execute(text("SELECT pg_terminate_backend(pg_backend_pid())"))
 
     assert (await client.get("/health")).status_code == 200
+
+
+async def test_deadlock_victim_answers_503(context):
+    barrier = asyncio.Barrier(2)
+
+    async def lock_in_order(first_key, second_key):
+        async with open_transaction(context) as db:
+            await db.execute(select(func.pg_advisory_xact_lock(first_key)))
+            await barrier.wait()
+            await db.execute(select(func.pg_advisory_xact_lock(second_key)))
+
+    results = await asyncio.gather(lock_in_order(1, 2), lock_in_order(2, 1), return_exceptions=True)
+
+    assert {type(result) for result in results} == {type(None), ServiceUnavailableError}
