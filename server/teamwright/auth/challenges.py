@@ -8,16 +8,13 @@ from sqlalchemy import delete, update
 from teamwright.auth.models import Challenge
 from teamwright.auth.passwords import hash_password
 from teamwright.auth.schemas import CODE_LENGTH
-from teamwright.auth.throttling import (
-    CODE_ATTEMPTS_PER_EMAIL,
-    CODE_REQUESTS_PER_EMAIL,
-    record_attempt,
-)
+from teamwright.auth.throttling import CODE_ATTEMPTS_PER_EMAIL, CODE_REQUESTS_PER_EMAIL
 from teamwright.context import Transaction
 from teamwright.database import get_current_time
 from teamwright.digests import compute_digest
 from teamwright.errors import InvalidInputError
 from teamwright.mail.outbox import queue_mail
+from teamwright.rate_limits.service import record_attempt
 
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_ATTEMPTS = 5

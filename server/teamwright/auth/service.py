@@ -6,14 +6,15 @@ from sqlalchemy.dialects.postgresql import insert
 from teamwright.auth.challenges import redeem_challenge
 from teamwright.auth.passwords import hash_password, verify_password
 from teamwright.auth.schemas import CodeVerification, LoginRequest, PasswordChange, SignInResponse
-from teamwright.auth.throttling import PASSWORD_ATTEMPTS_PER_EMAIL, record_attempt
+from teamwright.auth.throttling import PASSWORD_ATTEMPTS_PER_EMAIL
 from teamwright.context import Transaction
 from teamwright.database import get_current_time
 from teamwright.errors import ForbiddenError, InvalidInputError, UnauthorizedError
 from teamwright.members.locking import lock_members
 from teamwright.members.models import Member, Session
 from teamwright.members.service import build_own_member
-from teamwright.members.sessions import Identity, create_session, revoke_sessions
+from teamwright.members.sessions import Identity, create_session, load_session, revoke_sessions
+from teamwright.rate_limits.service import record_attempt, reset_rate_limit
 
 PASSWORD_RESET_WINDOW = timedelta(minutes=30)
 
@@ -29,6 +30,7 @@ async def sign_in(db: Transaction, member: Member, *, is_email_verified: bool) -
         support_email = db.context.settings.support_email
         message = f"This account is suspended. To appeal, write to {support_email}."
         raise ForbiddenError("account_suspended", message)
+    await reset_rate_limit(db, PASSWORD_ATTEMPTS_PER_EMAIL, member.email)
     token = await create_session(db, member, is_email_verified=is_email_verified)
     return SignInResponse(token=token, member=await build_own_member(db, member))
 
@@ -77,10 +79,14 @@ async def check_current_password(db: Transaction, member: Member, password: str 
 async def change_password(db: Transaction, identity: Identity, change: PasswordChange) -> None:
     """Replacing a password needs the current one, or a session that a code opened recently."""
     member = identity.member
-    session = await db.get_one(Session, identity.session_id)
+    session = await load_session(db, identity.session_id)
     is_recent = get_current_time() - session.created_at < PASSWORD_RESET_WINDOW
     may_reset = session.is_email_verified and is_recent and change.current_password is None
     if member.password_hash and not may_reset:
         await check_current_password(db, member, change.current_password)
-    member.password_hash = await hash_password(change.password)
+    password_hash = await hash_password(change.password)
+    await lock_members(db, [member.id])
+    # Another password change or a deletion can revoke the session while the hash is computed.
+    await load_session(db, identity.session_id)
+    member.password_hash = password_hash
     await revoke_other_sessions(db, identity)

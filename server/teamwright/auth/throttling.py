@@ -1,18 +1,12 @@
 from datetime import timedelta
 
 from teamwright.context import Transaction
-from teamwright.rate_limits.service import RateLimit, consume_rate_limit
+from teamwright.rate_limits.service import RateLimit, record_attempt
 
 WINDOW = timedelta(minutes=15)
 CODE_REQUESTS_PER_EMAIL = RateLimit("code_request", 5, WINDOW)
 CODE_ATTEMPTS_PER_EMAIL = RateLimit("code_attempt", 15, WINDOW)
 PASSWORD_ATTEMPTS_PER_EMAIL = RateLimit("password_attempt", 10, WINDOW)
-
-
-async def record_attempt(db: Transaction, limit: RateLimit, subject: object) -> None:
-    """Count an attempt and commit, so that the count outlives the rollback of a refusal."""
-    await consume_rate_limit(db, limit, subject)
-    await db.commit()
 
 
 async def record_address_attempt(db: Transaction, client_address: str) -> None:

@@ -5,6 +5,7 @@ from sqlalchemy import bindparam, select
 
 from teamwright.context import Transaction
 from teamwright.members.models import Member
+from teamwright.members.sessions import InvalidSessionError
 
 LOCKED_MEMBERS = (
     select(Member)
@@ -22,3 +23,10 @@ async def lock_members(db: Transaction, member_ids: Iterable[UUID]) -> dict[UUID
     """
     members = await db.scalars(LOCKED_MEMBERS, {"member_ids": list(set(member_ids))})
     return {member.id: member for member in members}
+
+
+async def lock_current_member(db: Transaction, member: Member) -> None:
+    """Lock the caller's own row, and refuse if it was deleted or suspended meanwhile."""
+    await lock_members(db, [member.id])
+    if member.deleted_at or member.suspended_at:
+        raise InvalidSessionError

@@ -61,6 +61,14 @@ async def authenticate_token(db: Transaction, token: str) -> Identity:
     return Identity(session_id, member)
 
 
+async def load_session(db: Transaction, session_id: UUID) -> Session:
+    """Read the session's current row, or raise if it has been revoked."""
+    session = await db.get(Session, session_id, populate_existing=True)
+    if session is None:
+        raise InvalidSessionError
+    return session
+
+
 async def revoke_sessions(db: Transaction, *conditions: ColumnElement[bool]) -> None:
     """Delete the sessions that match `conditions` and close their sockets."""
     # The lock waits for a socket that is registering, so that socket is closed too.

@@ -6,14 +6,12 @@ from uuid import UUID, uuid4
 from PIL import Image, ImageOps
 from sqlalchemy import delete, select
 
-from teamwright.auth.throttling import record_attempt
 from teamwright.context import Transaction
 from teamwright.errors import InvalidInputError, NotFoundError
-from teamwright.members.locking import lock_members
+from teamwright.members.locking import lock_current_member
 from teamwright.members.models import Member
-from teamwright.members.sessions import InvalidSessionError
 from teamwright.profiles.models import Avatar
-from teamwright.rate_limits.service import RateLimit
+from teamwright.rate_limits.service import RateLimit, record_attempt
 
 AVATAR_SIZE = (320, 320)
 JPEG_QUALITY = 85
@@ -56,7 +54,7 @@ def encode_avatar(photo: bytes) -> bytes:
 
 
 async def remove_avatar(db: Transaction, member: Member) -> None:
-    await lock_members(db, [member.id])
+    await lock_current_member(db, member)
     await db.execute(delete(Avatar).where(Avatar.member_id == member.id))
     member.avatar_id = None
 
@@ -66,8 +64,6 @@ async def replace_avatar(db: Transaction, member: Member, photo: bytes) -> None:
     await record_attempt(db, UPLOADS_PER_MEMBER, member.id)
     jpeg = await asyncio.to_thread(encode_avatar, photo)
     await remove_avatar(db, member)
-    if member.deleted_at:
-        raise InvalidSessionError
     member.avatar_id = uuid4()
     db.add(Avatar(id=member.avatar_id, member_id=member.id, jpeg=jpeg))
 

@@ -2,12 +2,13 @@ import math
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import text
+from sqlalchemy import delete, text
 
 from teamwright.context import Transaction
 from teamwright.database import get_current_time
 from teamwright.digests import compute_digest
 from teamwright.errors import RateLimitError
+from teamwright.rate_limits.models import RateLimitWindow
 
 # Plain SQL, because SQLAlchemy compiles an ON CONFLICT statement again on every execution.
 COUNT_REQUEST = text("""
@@ -30,13 +31,31 @@ class RateLimit:
     message: str = "Too many attempts. Wait a few minutes and try again."
 
 
+def compute_window_key(db: Transaction, limit: RateLimit, subject: object) -> str:
+    return compute_digest(db.context.settings, f"{limit.name}:{subject}")
+
+
 async def consume_rate_limit(db: Transaction, limit: RateLimit, subject: object) -> None:
     """Count one request by `subject`, or raise `RateLimitError`. A rollback undoes the count."""
     now = get_current_time()
-    key = compute_digest(db.context.settings, f"{limit.name}:{subject}")
+    key = compute_window_key(db, limit, subject)
     result = await db.execute(
         COUNT_REQUEST, {"key": key, "now": now, "expires_at": now + limit.window}
     )
     request_count, expires_at = result.one()
     if request_count > limit.max_requests:
         raise RateLimitError(limit.message, math.ceil((expires_at - now).total_seconds()))
+
+
+async def record_attempt(db: Transaction, limit: RateLimit, subject: object) -> None:
+    """Count an attempt and commit, so that the count outlives the rollback of a refusal.
+
+    The commit also frees the connection until the next query.
+    """
+    await consume_rate_limit(db, limit, subject)
+    await db.commit()
+
+
+async def reset_rate_limit(db: Transaction, limit: RateLimit, subject: object) -> None:
+    key = compute_window_key(db, limit, subject)
+    await db.execute(delete(RateLimitWindow).where(RateLimitWindow.key == key))

@@ -5,6 +5,7 @@ from teamwright.members.models import Member
 from tests.support.clients import create_client
 from tests.support.database import execute_statement
 from tests.support.mail import read_code
+from tests.support.races import send_behind_member_lock
 
 EMAIL = "sam@example.com"
 PASSWORD = "correct horse"
@@ -13,7 +14,7 @@ NEW_PASSWORD = "battery staple"
 
 async def complete_challenge(client, context, path, body):
     challenge = (await client.post(path, json=body)).json()
-    code = await read_code(context, EMAIL)
+    code = await read_code(context, body["email"])
     return (await client.post("/auth/code/verify", json={**challenge, "code": code})).json()
 
 
@@ -73,6 +74,22 @@ async def test_eleventh_password_attempt_is_rate_limited(client):
     assert (await log_in(client)).status_code == 429
 
 
+async def test_successful_sign_ins_are_not_rate_limited(client, password_client):
+    for _ in range(10):
+        await log_in(client)
+
+    assert (await log_in(client)).status_code == 200
+
+
+async def test_code_sign_in_ends_a_password_lockout(client, context, password_client):
+    for _ in range(10):
+        await log_in(client, password="wrong password")
+
+    await complete_challenge(client, context, "/auth/code/request", {"email": EMAIL})
+
+    assert (await log_in(client)).status_code == 200
+
+
 async def test_suspended_member_is_told_at_sign_in(client, context, password_client):
     await execute_statement(context, update(Member).values(suspended_at=func.now()))
 
@@ -104,3 +121,20 @@ async def test_changing_the_password_revokes_only_other_sessions(app, client, pa
 
     assert (await other_client.get("/members/me")).status_code == 401
     assert (await password_client.get("/members/me")).status_code == 200
+
+
+async def test_revoked_session_cannot_finish_its_password_change(app, context, create_member):
+    member = await create_member()
+    session = await complete_challenge(
+        create_client(app), context, "/auth/code/request", {"email": member.email}
+    )
+    other_client = create_client(app, session["token"])
+
+    responses = await send_behind_member_lock(
+        context,
+        member,
+        member.client.put("/auth/password", json={"password": PASSWORD}),
+        other_client.put("/auth/password", json={"password": NEW_PASSWORD}),
+    )
+
+    assert [response.status_code for response in responses] == [204, 401]
