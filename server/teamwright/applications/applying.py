@@ -7,7 +7,6 @@ from sqlalchemy import bindparam, select
 
 from teamwright.applications.access import (
     ApplicationNotFoundError,
-    is_account_active,
     load_application,
     load_role,
     lock_pending_application,
@@ -19,13 +18,13 @@ from teamwright.applications.counts import count_pending_applications
 from teamwright.applications.models import Application, ApplicationStatus
 from teamwright.applications.schemas import ApplicationAllowance
 from teamwright.collaborations.access import (
-    CollaborationNotFoundError,
     is_team_member,
-    load_visible_collaboration,
+    load_collaboration,
+    require_visible,
 )
 from teamwright.context import Transaction
 from teamwright.errors import ConflictError, ForbiddenError
-from teamwright.members.locking import lock_members
+from teamwright.members.locking import lock_current_member
 from teamwright.members.models import Member
 from teamwright.members.plans import PlanLimitError, get_plan_limits
 from teamwright.rate_limits.service import RateLimit, consume_rate_limit
@@ -72,13 +71,12 @@ async def require_allowance(db: Transaction, member: Member) -> None:
 async def apply_to_role(db: Transaction, member: Member, role_id: UUID, pitch: str) -> Application:
     """Create an application. Repeating the request returns the application that it created."""
     collaboration_id = (await load_role(db, role_id)).collaboration_id
-    collaboration = await load_visible_collaboration(db, member, collaboration_id, lock=True)
+    collaboration = await load_collaboration(db, collaboration_id, lock=True)
+    # A block also locks the member, so the next check cannot miss one.
+    await lock_current_member(db, member)
+    await require_visible(db, member, collaboration)
     if collaboration.owner_id == member.id:
         raise ForbiddenError("own_collaboration", "You can't apply to your own collaboration.")
-    await lock_members(db, [member.id])
-    owner = await db.get_one(Member, collaboration.owner_id)
-    if owner.suspended_at or not is_account_active(member):
-        raise CollaborationNotFoundError
 
     latest = await find_latest_application(db, member, role_id)
     is_pending = latest is not None and latest.status is ApplicationStatus.PENDING
@@ -100,6 +98,7 @@ async def apply_to_role(db: Transaction, member: Member, role_id: UUID, pitch: s
     )
     db.add(application)
     await db.flush()
+    owner = await db.get_one(Member, collaboration.owner_id)
     await announce_application(db, collaboration, role, owner=owner, applicant=member, pitch=pitch)
     return application
 

@@ -68,7 +68,7 @@ async def decline_pending_applications(
 ) -> int:
     """Decline the applications to `role_id`, or to every role, and return their count.
 
-    Call it under the collaboration's lock. Without `owner`, the role is reported as closed.
+    Without `owner`, the role is reported as closed.
     """
     statement = APPLICATIONS_TO_DECLINE
     if role_id:

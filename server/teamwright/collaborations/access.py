@@ -13,7 +13,7 @@ from teamwright.collaborations.models import (
 )
 from teamwright.context import Transaction
 from teamwright.errors import ConflictError, ForbiddenError, NotFoundError
-from teamwright.members.blocks import is_blocked
+from teamwright.members.blocks import select_blocked_ids
 from teamwright.members.models import Member
 
 COLLABORATION_BY_ID = select(Collaboration).where(Collaboration.id == bindparam("collaboration_id"))
@@ -28,6 +28,9 @@ ACTIVE_MEMBER_IDS = (
     )
     .order_by(Membership.joined_at)
 )
+IS_OWNER_SUSPENDED_OR_BLOCKED = select(
+    Member.suspended_at.is_not(None) | Member.id.in_(select_blocked_ids(bindparam("viewer_id")))
+).where(Member.id == bindparam("owner_id"))
 
 
 class CollaborationNotFoundError(NotFoundError):
@@ -56,15 +59,20 @@ async def load_collaboration(db: Transaction, collaboration_id: UUID, lock: bool
     return collaboration
 
 
+async def require_visible(db: Transaction, viewer: Member, collaboration: Collaboration) -> None:
+    if await is_team_member(db, collaboration, viewer):
+        return
+    is_private = collaboration.status is CollaborationStatus.DRAFT or collaboration.hidden
+    parameters = {"viewer_id": viewer.id, "owner_id": collaboration.owner_id}
+    if is_private or await db.scalar(IS_OWNER_SUSPENDED_OR_BLOCKED, parameters):
+        raise CollaborationNotFoundError
+
+
 async def load_visible_collaboration(
     db: Transaction, viewer: Member, collaboration_id: UUID, *, lock: bool = False
 ) -> Collaboration:
     collaboration = await load_collaboration(db, collaboration_id, lock)
-    if await is_team_member(db, collaboration, viewer):
-        return collaboration
-    is_private = collaboration.status is CollaborationStatus.DRAFT or collaboration.hidden
-    if is_private or await is_blocked(db, viewer.id, collaboration.owner_id):
-        raise CollaborationNotFoundError
+    await require_visible(db, viewer, collaboration)
     return collaboration
 
 

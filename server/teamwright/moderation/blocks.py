@@ -6,6 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from teamwright.applications.closing import withdraw_applications_between
 from teamwright.context import Transaction
 from teamwright.errors import ForbiddenError, NotFoundError
+from teamwright.members.locking import lock_members
 from teamwright.members.models import Block, Member
 from teamwright.members.schemas import MemberSummary
 from teamwright.members.visibility import SUMMARY_COLUMNS, build_member_summary
@@ -23,6 +24,8 @@ async def block_member(db: Transaction, blocker: Member, blocked_id: UUID) -> No
     if blocked_id == blocker.id:
         raise ForbiddenError("own_account", "You can't block yourself.")
     await load_existing_member(db, blocked_id)
+    # Applying and accepting lock the applicant, so each commits before or after the block.
+    await lock_members(db, [blocker.id, blocked_id])
     await db.execute(
         insert(Block).values(blocker_id=blocker.id, blocked_id=blocked_id).on_conflict_do_nothing()
     )

@@ -30,7 +30,7 @@ class AlreadyDecidedError(ConflictError):
 
 
 async def close_reports(db: Transaction, moderator: Member, content: DecisionCreate) -> None:
-    """Of two concurrent decisions, the second waits for the row locks and then updates nothing."""
+    """Of two concurrent decisions, the second updates no row here and is rolled back."""
     is_dismissed = content.decision is Decision.DISMISS
     report_ids = await db.scalars(
         update(Report)
@@ -48,6 +48,10 @@ async def close_reports(db: Transaction, moderator: Member, content: DecisionCre
 
 async def hide_collaboration(db: Transaction, collaboration_id: UUID) -> None:
     collaboration = await load_collaboration(db, collaboration_id, lock=True)
+    # A plan change or a suspension locks the owner first, and the listing second.
+    await lock_members(db, [collaboration.owner_id])
+    if collaboration.hidden:
+        return
     collaboration.hidden = True
     await refresh_listing(db, collaboration)
     await decline_pending_applications(db, collaboration)
@@ -74,7 +78,8 @@ async def suspend_author(db: Transaction, author_id: UUID) -> None:
     if author.is_moderator:
         message = "A moderator can't be suspended. Ask an administrator to remove the role first."
         raise ForbiddenError("author_is_moderator", message)
-    await suspend_member(db, author)
+    if author.deleted_at is None:
+        await suspend_member(db, author)
 
 
 async def decide_reports(db: Transaction, moderator: Member, content: DecisionCreate) -> None:
@@ -85,13 +90,12 @@ async def decide_reports(db: Transaction, moderator: Member, content: DecisionCr
         raise ForbiddenError("own_item", "Another moderator must review reports about you.")
     # Taking the thread's lock first includes a concurrent report in this decision.
     locked_post = await lock_reported_post(db, report)
-    await close_reports(db, moderator, content)
-
-    if content.decision is Decision.DISMISS:
-        if locked_post:
-            await restore_post(db, *locked_post)
-        return
-    await remove_item(db, report)
-    await award_points(db, report.author_id, TrustEventKind.REPORT_UPHELD, report.target_id)
+    if content.decision is not Decision.DISMISS:
+        await remove_item(db, report)
+        await award_points(db, report.author_id, TrustEventKind.REPORT_UPHELD, report.target_id)
+    elif locked_post:
+        await restore_post(db, *locked_post)
     if content.decision is Decision.SUSPEND:
         await suspend_author(db, report.author_id)
+    # Last, because deleting an account locks the member first and the reports on it second.
+    await close_reports(db, moderator, content)
