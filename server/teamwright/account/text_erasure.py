@@ -6,7 +6,7 @@ Collaboration titles and role names stay too: they are the teammates' track reco
 from sqlalchemy import delete, update
 
 from teamwright.applications.models import Application
-from teamwright.collaborations.models import Collaboration, Membership
+from teamwright.collaborations.models import Collaboration, Membership, Milestone
 from teamwright.community.erasure import erase_member_posts
 from teamwright.context import Transaction
 from teamwright.database import get_current_time
@@ -40,15 +40,22 @@ async def erase_workspace_text(db: Transaction, member: Member) -> None:
 
 
 async def erase_collaboration_text(db: Transaction, member: Member) -> None:
-    collaboration_ids = await db.scalars(
-        update(Collaboration)
-        .where(Collaboration.owner_id == member.id)
-        .values(need=ERASED_TEXT, terms_note=None, owner_responsibilities=None)
-        .returning(Collaboration.id)
+    collaboration_ids = (
+        await db.scalars(
+            update(Collaboration)
+            .where(Collaboration.owner_id == member.id)
+            .values(need=ERASED_TEXT, terms_note=None, owner_responsibilities=None)
+            .returning(Collaboration.id)
+        )
+    ).all()
+    await db.execute(
+        update(Milestone)
+        .where(Milestone.collaboration_id.in_(collaboration_ids))
+        .values(title=ERASED_TEXT)
     )
     await db.execute(
         update(Application)
-        .where(Application.collaboration_id.in_(collaboration_ids.all()))
+        .where(Application.collaboration_id.in_(collaboration_ids))
         .values(decline_note=None)
     )
     await db.execute(
