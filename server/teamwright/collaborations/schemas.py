@@ -10,6 +10,7 @@ from teamwright.schemas import Schema
 
 class RoleSummary(Schema):
     id: UUID
+    collaboration_id: UUID
     name: str
     skills: list[str]
     seats: int
@@ -21,6 +22,7 @@ class CollaborationSummary(Schema):
     """A published collaboration, where another resource names it."""
 
     id: UUID
+    owner_id: UUID
     title: str
     type: CollaborationType
     model: CollaborationModel

@@ -68,7 +68,7 @@ async def list_threads(
     db: Transaction, viewer: Member, filters: ThreadFilters, page: PageRequest
 ) -> ThreadPage:
     conditions = await build_conditions(db, filters)
-    statement = select(*SUMMARY_COLUMNS, Thread.author_id).where(*conditions)
+    statement = select(*SUMMARY_COLUMNS).where(*conditions)
     rows, next_cursor = await fetch_page(
         db, statement, SORT_KEYS[filters.sort], page, parameters={"viewer_id": viewer.id}
     )

@@ -42,6 +42,7 @@ class AnswerInput(Schema):
 
 class PostSummary(Schema):
     id: UUID
+    author_id: UUID
     author: MemberSummary
     upvotes: int
     hidden: bool

@@ -39,6 +39,7 @@ CARD_ROWS = (
         ListingDocument.open_seats,
         ListingDocument.open_skills.label("skills"),
         func.coalesce(ListingDocument.pro_until > CURRENT_TIME, False).label("is_pro"),
+        Collaboration.owner_id,
         Collaboration.title,
         Collaboration.type,
         Collaboration.model,
@@ -96,7 +97,7 @@ async def load_open_roles(db: Transaction, collaboration_ids: list[UUID]) -> dic
 def build_card(viewer: Member, fields: SimpleNamespace) -> CollaborationCard:
     return CollaborationCard(
         **vars(fields),
-        is_own=fields.owner.id == viewer.id,
+        is_own=fields.owner_id == viewer.id,
         match_reasons=build_match_reasons(viewer, fields, fields.skills),
     )
 

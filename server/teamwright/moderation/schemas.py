@@ -22,6 +22,7 @@ class ReportCreate(ReportTarget):
 
 class OwnReport(ReportTarget):
     id: UUID
+    reporter_id: UUID
     reason: str
     status: ReportStatus
     created_at: datetime

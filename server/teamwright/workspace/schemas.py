@@ -110,8 +110,10 @@ class ResponsibilitiesUpdate(Schema):
 
 
 class WorkspaceMember(Schema):
+    member_id: UUID
     member: MemberProfile
     is_owner: bool
+    role_id: UUID | None = Field(description="Null for the owner.")
     role_name: str | None = Field(description="Null for the owner.")
     responsibilities: str | None
     joined_at: datetime
@@ -129,6 +131,5 @@ class WorkspaceSummary(Schema):
 
 
 class WorkspaceOverview(CollaborationSummary, ReadState):
-    owner_id: UUID
     target_end_date: date
     is_read_only: bool

@@ -62,7 +62,6 @@ async def load_overview(
     return WorkspaceOverview(
         **dict(CollaborationSummary.model_validate(collaboration)),
         **dict(await load_read_state(db, member.id, collaboration_id)),
-        owner_id=collaboration.owner_id,
         target_end_date=collaboration.target_end_date,
         is_read_only=collaboration.status not in ACTIVE_STATUSES,
     )

@@ -18,6 +18,7 @@ TEAM = union_all(
     select(
         Membership.collaboration_id,
         Membership.member_id,
+        Membership.role_id,
         Role.name.label("role_name"),
         Membership.responsibilities,
         Membership.joined_at,
@@ -27,6 +28,7 @@ TEAM = union_all(
     select(
         Collaboration.id,
         Collaboration.owner_id,
+        null(),
         null(),
         Collaboration.owner_responsibilities,
         Collaboration.created_at,
@@ -54,8 +56,10 @@ async def list_teammates(
     profiles = await load_member_profiles(db, [row.member_id for row in rows], viewer.id)
     return [
         WorkspaceMember(
+            member_id=row.member_id,
             member=profiles[row.member_id],
             is_owner=row.member_id == collaboration.owner_id,
+            role_id=row.role_id,
             role_name=row.role_name,
             responsibilities=row.responsibilities,
             joined_at=row.joined_at,
