@@ -1,7 +1,7 @@
-import { useCallback, useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/controls/Button';
 import { IconButton } from '../../../components/controls/IconButton';
@@ -28,64 +28,65 @@ export function MessageList({ ref, query, rows, trailing, onSelect }) {
   const scrollToNewest = () => listRef.current.scrollToOffset({ offset: 0 });
   useImperativeHandle(ref, () => ({ scrollToNewest }));
 
-  const renderScrollComponent = useCallback(
-    props => <KeyboardChatScrollView {...props} inverted offset={bottom} />,
-    [bottom],
-  );
-
   // Fetching a page during a refetch would cancel the refetch.
   const loadEarlier = () => query.fetchNextPage({ cancelRefetch: false });
 
+  // The whole list moves with the composer. With a keyboard inset instead, following a new
+  // message would scroll to offset 0, which iOS places behind the keyboard.
   return (
-    <View className="flex-1">
-      <FlatList
-        ref={listRef}
-        inverted
-        data={rows}
-        keyExtractor={row => getMessageKey(row.message)}
-        renderItem={({ item }) => (
-          <MessageRow
-            {...item}
-            isOwn={item.message.authorId === memberId}
-            onSelect={onSelect}
-          />
-        )}
-        ListHeaderComponent={trailing}
-        ListFooterComponent={
-          query.hasNextPage ? (
-            <Button
-              variant="link"
-              label={t('discussion.earlier')}
-              isBusy={query.isFetchingNextPage}
-              onPress={loadEarlier}
+    <View className="flex-1 overflow-hidden">
+      <KeyboardStickyView offset={{ opened: bottom }} style={styles.frame}>
+        <FlatList
+          ref={listRef}
+          inverted
+          data={rows}
+          keyExtractor={row => getMessageKey(row.message)}
+          renderItem={({ item }) => (
+            <MessageRow
+              {...item}
+              isOwn={item.message.authorId === memberId}
+              onSelect={onSelect}
             />
-          ) : null
-        }
-        onEndReached={query.hasNextPage && !query.isError ? loadEarlier : null}
-        onScroll={({ nativeEvent }) =>
-          setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
-        }
-        initialNumToRender={15}
-        maintainVisibleContentPosition={POSITION_ANCHOR}
-        renderScrollComponent={renderScrollComponent}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        contentContainerStyle={styles.content}
-      />
-      {isScrolledBack && (
-        <View className="absolute bottom-3 right-5 rounded-full border border-border bg-surface">
-          <IconButton
-            icon="chevron-double-down"
-            color="primary"
-            label={t('discussion.jumpToNewest')}
-            onPress={scrollToNewest}
-          />
-        </View>
-      )}
+          )}
+          ListHeaderComponent={trailing}
+          ListFooterComponent={
+            query.hasNextPage ? (
+              <Button
+                variant="link"
+                label={t('discussion.earlier')}
+                isBusy={query.isFetchingNextPage}
+                onPress={loadEarlier}
+              />
+            ) : null
+          }
+          onEndReached={
+            query.hasNextPage && !query.isError ? loadEarlier : null
+          }
+          onScroll={({ nativeEvent }) =>
+            setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
+          }
+          initialNumToRender={15}
+          maintainVisibleContentPosition={POSITION_ANCHOR}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.content}
+        />
+        {isScrolledBack && (
+          <View className="absolute bottom-3 right-5 rounded-full border border-border bg-surface">
+            <IconButton
+              icon="chevron-double-down"
+              color="primary"
+              label={t('discussion.jumpToNewest')}
+              onPress={scrollToNewest}
+            />
+          </View>
+        )}
+      </KeyboardStickyView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
   content: { paddingHorizontal: GUTTER, paddingVertical: GAP },
 });
