@@ -1,18 +1,14 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useIsOnline } from '../hooks/useIsOnline';
 import {
   createListOptions,
   createQueryOptions,
   OFFLINE_COPY,
 } from './queryOptions';
+import { useResultsPlaceholder } from './useResultsPlaceholder';
 
 /** @typedef {import('./schema').operations['list_collaborations']['parameters']['query']} DiscoverParams */
 
 export const DISCOVER_KEY = ['collaborations', 'discover'];
-
-function keepPreviousCards(previousData) {
-  return previousData?.pages[0].items.length > 0 ? previousData : undefined;
-}
 
 /**
  * The ranked `CollaborationCard`s. Each `params` has its own cache entry, so a
@@ -20,7 +16,6 @@ function keepPreviousCards(previousData) {
  * @param {DiscoverParams} params
  */
 export function useDiscoverList(params) {
-  const isOnline = useIsOnline();
   const isUnfiltered = Object.keys(params).length === 0;
   return useInfiniteQuery({
     ...createListOptions(
@@ -29,8 +24,7 @@ export function useDiscoverList(params) {
       params,
     ),
     ...(isUnfiltered && OFFLINE_COPY),
-    // Offline, the previous cards would stay on screen as if they were the results.
-    placeholderData: isOnline ? keepPreviousCards : undefined,
+    placeholderData: useResultsPlaceholder(),
   });
 }
 

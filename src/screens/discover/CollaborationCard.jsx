@@ -8,6 +8,7 @@ import { Tag } from '../../components/display/Tag';
 import { Text } from '../../components/display/Text';
 import { Card } from '../../components/layout/Card';
 import { TYPE_STYLES } from '../../constants/collaborations';
+import { joinFacts } from '../../utils/facts';
 import { summarizeTerms } from './matchText';
 import { ReasonLine } from './ReasonLine';
 
@@ -50,16 +51,14 @@ function TitleLine({ collaboration: { title, isPro } }) {
 /** The reasons that the ticked skills and the terms line don't show. */
 function OtherReasons({ reasons }) {
   const { t } = useTranslation('discover');
-  const text = [
+  const text = joinFacts(
     reasons.interests.length > 0 &&
       t('card.interests', {
         count: reasons.interests.length,
         names: reasons.interests.join(', '),
       }),
     reasons.sameCity && t('card.sameCity'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   return text ? <ReasonLine text={text} /> : null;
 }
 

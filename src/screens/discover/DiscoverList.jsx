@@ -1,5 +1,5 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -9,6 +9,7 @@ import { Button } from '../../components/controls/Button';
 import { FloatingButton } from '../../components/controls/FloatingButton';
 import { SectionHeader } from '../../components/layout/Headers';
 import { QueryList } from '../../components/layout/QueryList';
+import { useResultListRef } from '../../hooks/useResultListRef';
 import { CollaborationCard } from './CollaborationCard';
 import { NoCollaborations, NoResults } from './emptyStates';
 import { findAdviceIndex, MatchAdviceCard } from './MatchAdviceCard';
@@ -48,23 +49,13 @@ function ResultsHeader({ isSaved, isLoading, onClear }) {
   );
 }
 
-/** Returns a list ref that scrolls to the top when `params` changes or the tab is pressed again. */
-function useListRef(params) {
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
-  useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [params]);
-  return listRef;
-}
-
 export function DiscoverList({ params, onPressSkill, onClear }) {
   const { t } = useTranslation('discover');
   const navigation = useNavigation();
   const openCollaboration = useOpenCollaboration();
   const query = useDiscoverList(params);
   const recommendationQuery = useRecommendations();
-  const listRef = useListRef(params);
+  const listRef = useResultListRef(params);
   const [isAdviceHidden, setIsAdviceHidden] = useState(false);
 
   const cards = query.data ?? [];

@@ -27,8 +27,11 @@ const CHOICES = {
 };
 
 function convertToFormValues({ remote, city, ...filters }, defaultCity) {
-  const location = city ? 'city' : remote ? 'remote' : 'anywhere';
-  return { ...filters, location, city: city || defaultCity };
+  if (city) {
+    return { ...filters, location: 'city', city };
+  }
+  const location = remote ? 'remote' : 'anywhere';
+  return { ...filters, location, city: defaultCity };
 }
 
 function convertToFilters({ location, city, ...values }) {

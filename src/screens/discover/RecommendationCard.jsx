@@ -7,6 +7,7 @@ import { MemberByline } from '../../components/display/MemberRow';
 import { Text } from '../../components/display/Text';
 import { Card } from '../../components/layout/Card';
 import { TYPE_STYLES } from '../../constants/collaborations';
+import { joinFacts } from '../../utils/facts';
 import { summarizeRecommendation, summarizeTerms } from './matchText';
 import { ReasonLine } from './ReasonLine';
 import { useOpenCollaboration } from './useOpenCollaboration';
@@ -79,16 +80,16 @@ export function RecommendationCard({ recommendation, onDismiss }) {
   const { t } = useTranslation('discover');
   const { id, role, collaboration } = recommendation;
   const dismissLabel = useDismissLabel(recommendation);
-  const terms = [
+  const terms = joinFacts(
     summarizeTerms(collaboration),
     role.hoursPerWeek &&
       t('recommendations.hours', { count: role.hoursPerWeek }),
-  ];
+  );
   return (
     <Card>
       <RoleButton recommendation={recommendation}>
         <Text variant="caption" color="muted" className="mt-1">
-          {terms.filter(Boolean).join(' · ')}
+          {terms}
         </Text>
       </RoleButton>
       <View className="-mb-3 flex-row items-center justify-between gap-1 border-t border-border pt-0.5">

@@ -1,4 +1,5 @@
 import { getFixedT } from 'i18next';
+import { joinFacts } from '../../utils/facts';
 
 const t = (key, options) => getFixedT(null, 'discover')(key, options);
 
@@ -29,22 +30,18 @@ export function describeMatch({ skills, interests, sameCity, remote }) {
 
 /** "Figma, UX research · Start a business · Cycling" */
 export function summarizeRecommendation({ skills, interests, goals }) {
-  return [
+  return joinFacts(
     skills.join(', '),
     goals.length > 0 && t(`goals.${goals[0]}`),
     interests.join(', '),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 /** "Project · Paid · Remote". A draft can lack any part. */
 export function summarizeTerms({ type, model, remote, city }) {
-  return [
+  return joinFacts(
     type && t(`types.${type}`),
     model && t(`models.${model}`),
     remote ? t('remote') : city,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
