@@ -7,12 +7,14 @@ import { useToast } from '../../components/feedback/ToastProvider';
 import { LeaveGuard } from '../../components/forms/LeaveGuard';
 import { ScreenHeader } from '../../components/layout/Headers';
 import { Screen } from '../../components/layout/Screen';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { withFormErrors } from '../../utils/validation';
 import { ThreadFields } from './ThreadFields';
 
-function EditThreadForm({ thread, onSaved }) {
+function EditThreadForm({ thread }) {
   const { t } = useTranslation('community');
   const showToast = useToast();
+  const closeScreen = useCloseScreen();
   const updateThread = useUpdatePost(thread);
   const { kind, title, body, tags } = thread;
   // A refetch of the thread must not reset the form.
@@ -21,7 +23,7 @@ function EditThreadForm({ thread, onSaved }) {
   async function saveThread(values) {
     await updateThread.mutateAsync(values);
     showToast(t('thread.saved'));
-    onSaved();
+    closeScreen();
   }
 
   return (
@@ -36,16 +38,14 @@ function EditThreadForm({ thread, onSaved }) {
   );
 }
 
-export function EditThreadScreen({ navigation, route }) {
+export function EditThreadScreen({ route }) {
   const { t } = useTranslation('community');
   const query = useThread(route.params.threadId);
   return (
     <Screen>
       <ScreenHeader isModal title={t('thread.edit')} />
       <QueryState query={query}>
-        {thread => (
-          <EditThreadForm thread={thread} onSaved={navigation.goBack} />
-        )}
+        {thread => <EditThreadForm thread={thread} />}
       </QueryState>
     </Screen>
   );

@@ -11,6 +11,7 @@ import { ScreenHeader } from '../../components/layout/Headers';
 import { QueryList } from '../../components/layout/QueryList';
 import { Screen, ScreenFooter } from '../../components/layout/Screen';
 import { LIMITS } from '../../constants/api';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { AnswerCard } from './AnswerCard';
 import { PostMenu } from './PostMenu';
 import { ThreadPost } from './ThreadPost';
@@ -100,6 +101,7 @@ function ThreadContent({ thread, answersQuery, onRefresh }) {
 export function ThreadScreen({ navigation, route }) {
   const { t } = useTranslation('community');
   const { threadId } = route.params;
+  const closeScreen = useCloseScreen();
   const threadQuery = useThread(threadId);
   const answersQuery = useAnswers(threadId);
   const thread = threadQuery.error?.status === 404 ? null : threadQuery.data;
@@ -113,7 +115,7 @@ export function ThreadScreen({ navigation, route }) {
           <PostMenu
             post={thread}
             onEdit={() => navigation.navigate('EditThread', { threadId })}
-            onRemoved={() => navigation.goBack()}
+            onRemoved={closeScreen}
           />
         )}
       </ScreenHeader>

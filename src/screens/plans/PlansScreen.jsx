@@ -4,6 +4,7 @@ import { Button } from '../../components/controls/Button';
 import { QueryState } from '../../components/feedback/QueryState';
 import { ScreenHeader } from '../../components/layout/Headers';
 import { Screen } from '../../components/layout/Screen';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { PlanPicker } from './PlanPicker';
 import { usePlanActions } from './usePlanActions';
 
@@ -13,14 +14,14 @@ const LIMIT_NAMES = {
 };
 
 /** With the `limit` parameter, a purchase returns to the draft or pitch that reached it. */
-export function PlansScreen({ navigation, route }) {
+export function PlansScreen({ route }) {
   const { t } = useTranslation('plans');
   const limitName = LIMIT_NAMES[route.params?.limit];
+  const closeScreen = useCloseScreen();
   const statusQuery = useBillingStatus();
   const actions = usePlanActions({
     currentProductId: statusQuery.data?.subscription?.product.id,
-    onPlanActive: () =>
-      limitName && navigation.isFocused() && navigation.goBack(),
+    onPlanActive: () => limitName && closeScreen(),
   });
 
   return (

@@ -22,6 +22,7 @@ import {
   ScreenFooter,
 } from '../../components/layout/Screen';
 import { LIMITS } from '../../constants/api';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { withFormErrors } from '../../utils/validation';
 import { AvatarEditor } from './AvatarEditor';
 
@@ -83,18 +84,19 @@ function ProfileFields() {
   );
 }
 
-export function EditProfileScreen({ navigation }) {
+export function EditProfileScreen() {
   const { t } = useTranslation('profile');
   const member = useCurrentMember();
   // A refetch of the member must not reset what is being typed.
   const [initialValues] = useState(() => getInitialValues(member));
   const updateMember = useUpdateCurrentMember();
   const showToast = useToast();
+  const closeScreen = useCloseScreen();
 
   async function saveProfile(values) {
     await updateMember.mutateAsync(values);
     showToast(t('edit.saved'));
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

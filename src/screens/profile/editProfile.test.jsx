@@ -24,6 +24,24 @@ test('a saved headline shows on the profile', async () => {
   expect(await screen.findByText('Service designer · Malmö')).toBeOnTheScreen();
 });
 
+test('a save that ends after the member has left closes no other screen', async () => {
+  const { user, server } = await openEditor();
+  let finishSaving;
+  server.setRoute(
+    'PATCH /members/me',
+    () => new Promise(resolve => (finishSaving = resolve)),
+  );
+  await user.paste(screen.getByLabelText('Headline'), 'Service designer');
+  await user.press(await findButton('Save'));
+  await user.press(await findButton('Back'));
+  await user.press(await findButton('Settings'));
+
+  finishSaving(server.state.member);
+  await screen.findByText('Profile saved');
+
+  expect(screen.getByText('Privacy and safety')).toBeOnTheScreen();
+});
+
 test('an empty name is not saved', async () => {
   const { user, server } = await openEditor();
 

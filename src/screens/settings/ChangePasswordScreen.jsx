@@ -16,22 +16,24 @@ import {
   ScreenFooter,
 } from '../../components/layout/Screen';
 import { LIMITS } from '../../constants/api';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { withFormErrors } from '../../utils/validation';
 
 const limits = LIMITS.PasswordChange;
 
-export function ChangePasswordScreen({ navigation }) {
+export function ChangePasswordScreen() {
   const { t } = useTranslation('settings');
   // The form keeps its fields when saving sets `hasPassword`.
   const [hasPassword] = useState(useCurrentMember().hasPassword);
   const changePassword = useChangePassword();
   const showToast = useToast();
+  const closeScreen = useCloseScreen();
   const mode = hasPassword ? 'change' : 'set';
 
   async function savePassword(values) {
     await changePassword.mutateAsync(values);
     showToast(t('password.saved'));
-    navigation.goBack();
+    closeScreen();
   }
 
   return (
