@@ -9,6 +9,9 @@ import { ProfileScreen } from '../../screens/profile/ProfileScreen';
 import { TrustPointsScreen } from '../../screens/profile/TrustPointsScreen';
 import { TrustProfileScreen } from '../../screens/profile/TrustProfileScreen';
 
+// On iOS 26, the default full-screen back swipe would compete with scrubbing the graph.
+const GRAPH_OPTIONS = { fullScreenGestureEnabled: false };
+
 export const PROFILE_ROUTES = [
   {
     name: 'Profile',
@@ -21,11 +24,13 @@ export const PROFILE_ROUTES = [
     name: 'ProfilePreview',
     component: ProfilePreviewScreen,
     path: 'profile/preview',
+    options: GRAPH_OPTIONS,
   },
   {
     name: 'TrustProfile',
     component: TrustProfileScreen,
     path: 'members/:memberId',
+    options: GRAPH_OPTIONS,
   },
   {
     name: 'TrustPoints',
