@@ -28,6 +28,8 @@ export function useWorkspaceMutation(collaborationId, part, mutationFn) {
   const queryKey = getWorkspaceKey(collaborationId, part);
   return useMutation({
     mutationFn,
+    // Quick taps reach the server in order.
+    scope: { id: queryKey.join() },
     onSuccess: () => queryClient.invalidateQueries({ queryKey }),
   });
 }

@@ -6,9 +6,9 @@ import { Button } from '../../../components/controls/Button';
 import { ProgressBar } from '../../../components/display/ProgressBar';
 import { Text } from '../../../components/display/Text';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { useToast } from '../../../components/feedback/ToastProvider';
 import { Card } from '../../../components/layout/Card';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import { useToastedRequest } from '../../../hooks/useToastedRequest';
 import { countDaysUntil } from '../dueDates';
 import { TabLayout } from '../TabLayout';
 import { useWorkspace } from '../WorkspaceContext';
@@ -63,17 +63,20 @@ export function MilestonesTab() {
   const query = useMilestones(collaborationId);
   const saveMilestone = useSaveMilestone(collaborationId);
   const refreshProps = usePullToRefresh(query.refetch);
-  const showToast = useToast();
+  const awaitWithToast = useToastedRequest();
   const [editedMilestone, setEditedMilestone] = useState(null);
 
+  function applyPendingChange(milestone) {
+    const { isPending, variables } = saveMilestone;
+    return isPending && variables.id === milestone.id
+      ? { ...milestone, ...variables }
+      : milestone;
+  }
+
   function toggleDone({ id, done }) {
-    saveMilestone.mutate(
-      { id, done: !done },
-      {
-        onSuccess: () =>
-          showToast(t(done ? 'milestones.reopened' : 'milestones.reached')),
-        onError: error => showToast(error.message),
-      },
+    awaitWithToast(
+      saveMilestone.mutateAsync({ id, done: !done }),
+      t(done ? 'milestones.reopened' : 'milestones.reached'),
     );
   }
 
@@ -94,7 +97,7 @@ export function MilestonesTab() {
       >
         {milestones => (
           <MilestoneTimeline
-            milestones={milestones}
+            milestones={milestones.map(applyPendingChange)}
             onEdit={setEditedMilestone}
             onToggle={toggleDone}
             listProps={{
