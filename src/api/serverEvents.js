@@ -22,6 +22,12 @@ const STALE_KEYS_BY_KIND = {
 export function createEventHandlers(queryClient) {
   const invalidateKey = queryKey => queryClient.invalidateQueries({ queryKey });
 
+  // The server does not resend the events of a disconnected interval.
+  function handleConnect() {
+    invalidateKey(NOTIFICATIONS_KEY);
+    refetchMyCollaborations(queryClient);
+  }
+
   function handleNotification({ kind }) {
     const staleKeys = STALE_KEYS_BY_KIND[kind] ?? [['collaborations']];
     [NOTIFICATIONS_KEY, ...staleKeys].forEach(invalidateKey);
@@ -37,8 +43,7 @@ export function createEventHandlers(queryClient) {
   }
 
   return {
-    // The server does not resend the notifications of a disconnected interval.
-    connect: () => invalidateKey(NOTIFICATIONS_KEY),
+    connect: handleConnect,
     'notification:new': handleNotification,
     'collaboration:changed': handleCollaborationChange,
     'message:new': message => storeMessage(queryClient, message),

@@ -51,21 +51,26 @@ function keepJoined(connection, queryClient, collaborationId) {
   };
 }
 
+/** Subscribes to a workspace's events, which update its cache and its counts in My collaborations. */
+export function useWorkspaceRoom(collaborationId, { enabled }) {
+  const connection = useConnection();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    if (enabled) {
+      return keepJoined(connection, queryClient, collaborationId);
+    }
+  }, [connection, queryClient, collaborationId, enabled]);
+}
+
 /** Keeps an open workspace live, and loads every tab so that each one opens offline. */
 export function useWorkspaceSync(collaborationId, { enabled }) {
-  const connection = useConnection();
   const queryClient = useQueryClient();
   const options = { enabled, notifyOnChangeProps: [] };
 
   useQuery({ ...createTasksOptions(collaborationId), ...options });
   useQuery({ ...createMilestonesOptions(collaborationId), ...options });
   useInfiniteQuery({ ...createMessagesOptions(collaborationId), ...options });
-
-  useEffect(() => {
-    if (enabled) {
-      return keepJoined(connection, queryClient, collaborationId);
-    }
-  }, [connection, queryClient, collaborationId, enabled]);
+  useWorkspaceRoom(collaborationId, { enabled });
 
   useEffect(() => () => refetchMyCollaborations(queryClient), [queryClient]);
 }
