@@ -46,6 +46,13 @@ test.describe('with demo data', () => {
     await openTab(page, 'Discussion');
     await sendMessage(page, 'Reading it on the train now.');
     await captureScreen(page, 'workspace-discussion-offline');
+
+    await pressButton(page, 'Back');
+    await page.getByRole('tab', { name: 'Profile' }).click();
+    await pressButton(page, 'Settings');
+    await captureScreen(page, 'settings-unsent');
+    await page.getByText('Unsent changes').click();
+    await captureScreen(page, 'workspace-unsent');
   });
 
   test('sheets', async ({ openApp }) => {
@@ -88,6 +95,7 @@ test('empty, failed and read-only', async ({ openApp }) => {
   await page.context().setOffline(true);
   await openTab(page, 'Discussion');
   await sendMessage(page, 'One last thought before we wrap up.');
+  await getField(page, 'Message the team').fill('And thank you all.');
   await openTab(page, 'Tasks');
   await addTask(page, 'Send the final invoice');
   await owner.api.post(`${apiPath}/complete`);
@@ -134,7 +142,6 @@ test('loading, error, not found and no tasks', async ({ openApp }) => {
       handleRoute,
     );
     await page.goto(link);
-    await page.addStyleTag({ content: '#dev-panel { display: none; }' });
   };
   await openWithResponse(() => {});
   await page.getByRole('heading', { name: 'Workspace' }).waitFor();

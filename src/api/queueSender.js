@@ -1,5 +1,7 @@
-import { failItem, removeItem, selectNextItem } from '../store/offlineQueue';
+import { removeItem, selectNextItem, updateItem } from '../store/offlineQueue';
 import { getRetryDelay } from './connection';
+
+const STALL_FAILURE_COUNT = 3;
 
 /**
  * Sends the offline queue one item at a time, in order, until the returned
@@ -11,6 +13,14 @@ export function startQueueSender({ connection, store, onStored, onRefused }) {
   let failureCount = 0;
   let retryTimer;
 
+  function scheduleRetry({ id }) {
+    retryTimer = setTimeout(retryNow, getRetryDelay(failureCount));
+    failureCount++;
+    if (failureCount >= STALL_FAILURE_COUNT) {
+      store.dispatch(updateItem({ id, isStalled: true }));
+    }
+  }
+
   async function sendItem(item) {
     try {
       onStored(item, await connection.sendEvent(item.event, item.payload));
@@ -18,10 +28,10 @@ export function startQueueSender({ connection, store, onStored, onRefused }) {
     } catch (error) {
       // After a 401 the item stays pending until this member signs in again.
       if (error.isRetryable || error.status === 401) {
-        retryTimer = setTimeout(retryNow, getRetryDelay(failureCount++));
+        scheduleRetry(item);
         return;
       }
-      store.dispatch(failItem({ id: item.id, error: error.message }));
+      store.dispatch(updateItem({ id: item.id, error: error.message }));
       onRefused(item);
     }
     failureCount = 0;

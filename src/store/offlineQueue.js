@@ -15,6 +15,7 @@ const INITIAL_STATE = { isRestored: false, items: [] };
  * @property {string} text What to show and copy if the item is refused.
  * @property {string} queuedAt
  * @property {string} [error] The server's reason for refusing the item.
+ * @property {boolean} [isStalled] True after repeated timeouts or server faults.
  */
 
 const queueSlice = createSlice({
@@ -39,10 +40,10 @@ const queueSlice = createSlice({
         queue.items.push(item);
       },
     },
-    failItem: (queue, { payload: { id, error } }) => {
+    updateItem: (queue, { payload: { id, ...changes } }) => {
       const item = queue.items.find(other => other.id === id);
       if (item) {
-        item.error = error;
+        Object.assign(item, changes);
       }
     },
     removeItem: (queue, { payload: id }) => {
@@ -54,6 +55,8 @@ const queueSlice = createSlice({
     selectQueue: queue => queue,
     selectQueuedItems: queue => queue.items,
     selectQueuedItemCount: queue => queue.items.length,
+    selectIsQueueStalled: queue =>
+      queue.items.some(item => item.isStalled && !item.error),
     selectNextItem: queue =>
       queue.isRestored ? queue.items.find(item => !item.error) : undefined,
   },
@@ -63,9 +66,13 @@ const { restoreItems } = queueSlice.actions;
 const { selectQueue } = queueSlice.selectors;
 
 export const offlineQueueReducer = queueSlice.reducer;
-export const { enqueueItem, failItem, removeItem } = queueSlice.actions;
-export const { selectQueuedItems, selectQueuedItemCount, selectNextItem } =
-  queueSlice.selectors;
+export const { enqueueItem, updateItem, removeItem } = queueSlice.actions;
+export const {
+  selectQueuedItems,
+  selectQueuedItemCount,
+  selectIsQueueStalled,
+  selectNextItem,
+} = queueSlice.selectors;
 
 export function isMessageItem(item) {
   return item.event === 'message:send';

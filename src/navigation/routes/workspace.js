@@ -1,4 +1,5 @@
 import { MyTasksScreen } from '../../screens/workspace/tasks/MyTasksScreen';
+import { UnsentScreen } from '../../screens/workspace/unsent/UnsentScreen';
 import { WorkspaceScreen } from '../../screens/workspace/WorkspaceScreen';
 
 export const WORKSPACE_ROUTES = [
@@ -8,4 +9,5 @@ export const WORKSPACE_ROUTES = [
     path: 'collaborations/:collaborationId/workspace',
   },
   { name: 'MyTasks', component: MyTasksScreen, path: 'tasks' },
+  { name: 'Unsent', component: UnsentScreen, path: 'unsent' },
 ];

@@ -25,14 +25,17 @@ const CONSEQUENCE_ICONS = {
   email: 'email-outline',
 };
 
-function Consequences() {
+function Consequences({ erasesText }) {
   const { t } = useTranslation('settings');
+  const context = erasesText ? 'erased' : undefined;
   return (
     <Card className="gap-3">
       {Object.entries(CONSEQUENCE_ICONS).map(([name, icon]) => (
         <View key={name} className="flex-row gap-3">
           <Icon name={icon} color="muted" />
-          <Text className="flex-1">{t(`deletion.consequences.${name}`)}</Text>
+          <Text className="flex-1">
+            {t(`deletion.consequences.${name}`, { context })}
+          </Text>
         </View>
       ))}
     </Card>
@@ -70,7 +73,7 @@ export function DeleteAccountScreen() {
           title={t('deletion.heading')}
           description={t('deletion.description')}
         />
-        <Consequences />
+        <Consequences erasesText={eraseText} />
         <RowGroup>
           <SwitchRow
             label={t('deletion.eraseText')}

@@ -130,6 +130,7 @@ function SignOutRow() {
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation('settings');
   const member = useCurrentMember();
+  const unsentCount = useSelector(selectQueuedItemCount);
   return (
     <Screen>
       <ScreenHeader title={t('title')} />
@@ -147,6 +148,16 @@ export function SettingsScreen({ navigation }) {
           </View>
           <Icon name="chevron-right" color="muted" />
         </Card>
+        {unsentCount > 0 && (
+          <RowGroup>
+            <LinkRow
+              to="Unsent"
+              icon="cloud-clock-outline"
+              label={t('workspace:unsent.title')}
+              description={t('unsent', { count: unsentCount })}
+            />
+          </RowGroup>
+        )}
         <SettingsGroup title={t('groups.privacy')}>
           <LinkRow
             to="Privacy"

@@ -10,14 +10,16 @@ import {
 } from '../../components/feedback/QueryState';
 import { ScreenFooter } from '../../components/layout/Screen';
 import { GAP, GUTTER } from '../../constants/tokens';
+import { UnsentDraft } from './unsent/UnsentDraft';
 import { useWorkspace } from './WorkspaceContext';
 
-function ReadOnlyNotice() {
+function ReadOnlyFooter({ draftName }) {
   const { t } = useTranslation('workspace');
   const navigation = useNavigation();
   const { collaborationId, status } = useWorkspace();
   return (
     <>
+      {Boolean(draftName) && <UnsentDraft draftName={draftName} />}
       <View
         aria-live="polite"
         className="flex-row items-center justify-center gap-1.5 py-1"
@@ -39,10 +41,10 @@ function ReadOnlyNotice() {
 }
 
 /**
- * Calls `children(data)` once the query has data. A read-only workspace replaces `footer`.
- * The workspace's own banner reports the offline state for all tabs.
+ * Calls `children(data)` once the query has data. A read-only workspace replaces `footer`, and
+ * shows the text left under `draftName`. SyncBanner reports the offline state for all tabs.
  */
-export function TabLayout({ query, footer, children }) {
+export function TabLayout({ query, footer, draftName, children }) {
   const { isReadOnly } = useWorkspace();
   if (query.data === undefined) {
     return (
@@ -51,7 +53,11 @@ export function TabLayout({ query, footer, children }) {
       </View>
     );
   }
-  const footerContent = isReadOnly ? <ReadOnlyNotice /> : footer;
+  const footerContent = isReadOnly ? (
+    <ReadOnlyFooter draftName={draftName} />
+  ) : (
+    footer
+  );
   return (
     <>
       {query.error?.status > 0 && <RefreshNotice query={query} />}

@@ -4,6 +4,7 @@ import { useTeam } from '../../api/workspace';
 import { OverflowMenu } from '../../components/controls/OverflowMenu';
 import { Banner } from '../../components/feedback/Notice';
 import { ScreenHeader } from '../../components/layout/Headers';
+import { joinFacts } from '../../utils/facts';
 import { useLifecycleActions } from '../collaborations/useLifecycleActions';
 import { useLeaveWorkspace } from './members/useLeaveWorkspace';
 import { useWorkspace } from './WorkspaceContext';
@@ -48,12 +49,10 @@ export function WorkspaceHeader({ title }) {
     <>
       <ScreenHeader
         title={title}
-        subtitle={[
+        subtitle={joinFacts(
           t(`statuses.${status}`),
           team && t('memberCount', { count: team.length }),
-        ]
-          .filter(Boolean)
-          .join(' · ')}
+        )}
       >
         <OverflowMenu label={t('menu.label')} actions={actions} />
       </ScreenHeader>

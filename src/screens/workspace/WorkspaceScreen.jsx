@@ -1,29 +1,36 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentMember } from '../../api/currentMember';
-import { useIsDisconnected } from '../../api/RealtimeProvider';
 import { useWorkspaceSync } from '../../api/useWorkspaceSync';
 import { useWorkspaceOverview } from '../../api/workspace';
-import { Banner } from '../../components/feedback/Notice';
 import { QueryFallback } from '../../components/feedback/QueryState';
 import { ScreenHeader } from '../../components/layout/Headers';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
 import { useQueuedItems } from '../../hooks/useQueuedItems';
 import { useCompletionPrompt } from '../profile/useCompletionPrompt';
-import { FailedItems } from './FailedItems';
+import { SyncBanner } from './unsent/SyncBanner';
+import { getDraftName, UnsentDraft } from './unsent/UnsentDraft';
+import { UnsentItems } from './unsent/UnsentItems';
 import { WorkspaceContext } from './WorkspaceContext';
 import { WorkspaceHeader } from './WorkspaceHeader';
 import { WorkspaceTabs } from './WorkspaceTabs';
 
-/** A removed member can still copy what they wrote offline. */
-function WorkspaceFallback({ query, collaborationId }) {
+/** A removed member can still copy what they wrote and did not get to send. */
+function WorkspaceFallback({ query, collaborationId, isAvailable }) {
   const { t } = useTranslation('workspace');
   const failedItems = useQueuedItems(item => item.error, collaborationId);
   return (
     <>
       <ScreenHeader title={t('title')} />
       <ScreenBody>
-        <FailedItems items={failedItems} />
+        <UnsentItems items={failedItems} />
+        {!isAvailable &&
+          ['message', 'task'].map(kind => (
+            <UnsentDraft
+              key={kind}
+              draftName={getDraftName(kind, collaborationId)}
+            />
+          ))}
         <QueryFallback query={query} />
       </ScreenBody>
     </>
@@ -31,8 +38,6 @@ function WorkspaceFallback({ query, collaborationId }) {
 }
 
 function WorkspaceContent({ overview }) {
-  const { t } = useTranslation('workspace');
-  const isDisconnected = useIsDisconnected();
   const memberId = useCurrentMember().id;
   const { id, status, ownerId, targetEndDate, isReadOnly } = overview;
   // The read marker is left out, because it changes with every message.
@@ -53,12 +58,7 @@ function WorkspaceContent({ overview }) {
   return (
     <WorkspaceContext value={workspace}>
       <WorkspaceHeader title={overview.title} />
-      {isDisconnected && (
-        <Banner
-          icon="cloud-off-outline"
-          message={t(isReadOnly ? 'states.offlineCopy' : 'offline')}
-        />
-      )}
+      <SyncBanner />
       <WorkspaceTabs />
     </WorkspaceContext>
   );
@@ -76,7 +76,11 @@ export function WorkspaceScreen({ route }) {
       {query.data && isAvailable ? (
         <WorkspaceContent key={collaborationId} overview={query.data} />
       ) : (
-        <WorkspaceFallback query={query} collaborationId={collaborationId} />
+        <WorkspaceFallback
+          query={query}
+          collaborationId={collaborationId}
+          isAvailable={isAvailable}
+        />
       )}
     </Screen>
   );

@@ -5,6 +5,7 @@ import { closeApp } from '../../../dev/testing/renderApp';
 import {
   addTask,
   advanceTime,
+  broadcastEvent,
   getPayloads,
   getTexts,
   openWorkspace,
@@ -30,6 +31,12 @@ async function openOffline(tab) {
 async function reconnect(services) {
   await services.network.setOnline(true);
   await advanceTime();
+}
+
+async function discardFirstItem(user) {
+  const findButtons = () => screen.findAllByRole('button', { name: 'Discard' });
+  await user.press((await findButtons())[0]);
+  await user.press((await findButtons()).at(-1));
 }
 
 /** Queues a task, and has the server refuse it. */
@@ -159,8 +166,7 @@ test('Copy copies the text of a failed item', async () => {
 test('Discard removes a failed item after confirmation', async () => {
   const { user } = await queueRefusedTask('Book the room');
 
-  await pressButton(user, 'Discard');
-  await user.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
+  await discardFirstItem(user);
 
   expect(screen.queryByText('Book the room')).not.toBeOnTheScreen();
 });
@@ -176,6 +182,53 @@ test('a removed member can still read their refused message', async () => {
 
   expect(screen.getByText('Nothing here')).toBeOnTheScreen();
   expect(screen.getByText('My long notes')).toBeOnTheScreen();
+});
+
+test('a discarded pending message is never sent', async () => {
+  const { user, server, services } = await openOffline('discussion');
+  await sendMessage(user, 'Wrong team');
+  await user.press(screen.getByText('Wrong team'));
+  await discardFirstItem(user);
+
+  await reconnect(services);
+
+  expect(getStoredBodies(server)).toEqual([]);
+});
+
+test('discarding an item that the server keeps failing on lets the next one through', async () => {
+  const { user, server, services } = await openOffline('discussion');
+  await sendMessage(user, 'Note A');
+  await sendMessage(user, 'Note B');
+  const failNextMessage = () =>
+    server.socket.failNextEvent('message:send', new HttpError(500, {}));
+  failNextMessage();
+  await reconnect(services);
+  for (const retryDelayMs of [1000, 2000]) {
+    failNextMessage();
+    await advanceTime(retryDelayMs);
+  }
+
+  await pressButton(user, 'View');
+  await discardFirstItem(user);
+  await advanceTime(TIMEOUT_AND_RETRY_MS);
+
+  expect(getStoredBodies(server)).toEqual(['Note B']);
+});
+
+test('typed text can be copied after the workspace turns read-only', async () => {
+  const { user, server, services } = await openWorkspace('discussion');
+  await user.paste(screen.getByLabelText('Message the team'), 'My last notes');
+  Object.assign(server.state.workspace, {
+    status: 'cancelled',
+    isReadOnly: true,
+  });
+  await broadcastEvent(server, 'collaboration:changed', {
+    collaborationId: server.state.workspace.id,
+  });
+
+  await pressButton(user, 'Copy');
+
+  expect(services.sharing.copyText).toHaveBeenCalledWith('My last notes');
 });
 
 test('an edit of a pending task is stored after the task', async () => {

@@ -8,8 +8,9 @@ import { Composer } from '../../../components/forms/Composer';
 import { LIMITS } from '../../../constants/api';
 import { useQueuedItems } from '../../../hooks/useQueuedItems';
 import { isMessageItem } from '../../../store/offlineQueue';
-import { FailedItems } from '../FailedItems';
 import { TabLayout, tabStyles } from '../TabLayout';
+import { getDraftName } from '../unsent/UnsentDraft';
+import { FailedItems } from '../unsent/UnsentItems';
 import { useWorkspace } from '../WorkspaceContext';
 import { MessageActions } from './MessageActions';
 import { MessageList } from './MessageList';
@@ -41,6 +42,7 @@ export function DiscussionTab() {
   const firstUnread = useReadMarker(messages);
   const listRef = useRef();
   const [selectedMessage, setSelectedMessage] = useState(null);
+  const draftName = getDraftName('message', collaborationId);
 
   const rows = buildMessageRows(
     mergePendingMessages(messages, queuedItems, member),
@@ -57,9 +59,10 @@ export function DiscussionTab() {
     <>
       <TabLayout
         query={query}
+        draftName={draftName}
         footer={
           <Composer
-            draftName={`message:${collaborationId}`}
+            draftName={draftName}
             label={t('discussion.placeholder')}
             submitLabel={t('discussion.send')}
             submitIcon="send"

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { useDeleteMessage } from '../../../api/messages';
 import { ActionSheet } from '../../../components/controls/OverflowMenu';
 import { useConfirm } from '../../../components/feedback/ConfirmProvider';
 import { useToast } from '../../../components/feedback/ToastProvider';
+import { removeItem } from '../../../store/offlineQueue';
 import { ReportSheet } from '../../moderation/ReportSheet';
+import { useConfirmedDiscard } from '../unsent/useConfirmedDiscard';
 import { useCopyText } from '../useCopyText';
 import { useWorkspace } from '../WorkspaceContext';
 
@@ -14,7 +17,9 @@ export function MessageActions({ message, onClose }) {
   const { memberId, isReadOnly } = useWorkspace();
   const confirmAction = useConfirm();
   const showToast = useToast();
+  const dispatch = useDispatch();
   const copyText = useCopyText();
+  const confirmDiscard = useConfirmedDiscard();
   const deleteMessage = useDeleteMessage();
   const [reportedId, setReportedId] = useState(null);
 
@@ -59,6 +64,13 @@ export function MessageActions({ message, onClose }) {
         isDestructive: true,
         onPress: confirmDeletion,
       },
+    message.queuedItemId && {
+      label: t('actions.discard'),
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: () =>
+        confirmDiscard(() => dispatch(removeItem(message.queuedItemId))),
+    },
     !isOwn && {
       label: t('actions.report'),
       icon: 'flag-outline',

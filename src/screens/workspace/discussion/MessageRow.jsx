@@ -8,7 +8,7 @@ import { MemberLink } from '../../../components/display/MemberRow';
 import { Tag } from '../../../components/display/Tag';
 import { Text } from '../../../components/display/Text';
 import { formatDate } from '../../../utils/dates';
-import { PendingTag } from '../PendingTag';
+import { PendingTag } from '../unsent/PendingTag';
 
 const formatTime = timestamp => moment(timestamp).format('LT');
 

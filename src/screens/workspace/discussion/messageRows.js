@@ -10,12 +10,15 @@ export function getMessageKey({ authorId, clientId }) {
 }
 
 // Memoized, so that the row of a pending message keeps its props.
-const convertToMessage = weakMapMemoize(({ payload, queuedAt }, author) => ({
-  ...payload,
-  authorId: author.id,
-  author,
-  sentAt: queuedAt,
-}));
+const convertToMessage = weakMapMemoize(
+  ({ id, payload, queuedAt }, author) => ({
+    ...payload,
+    queuedItemId: id,
+    authorId: author.id,
+    author,
+    sentAt: queuedAt,
+  }),
+);
 
 /** Prepends a message without an `id` for each pending item of `author`. */
 export function mergePendingMessages(messages, queuedItems, author) {

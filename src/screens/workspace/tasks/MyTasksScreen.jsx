@@ -9,7 +9,7 @@ import { QueryList } from '../../../components/layout/QueryList';
 import { Screen } from '../../../components/layout/Screen';
 import { useQueuedItems } from '../../../hooks/useQueuedItems';
 import { isTaskItem } from '../../../store/offlineQueue';
-import { FailedItems } from '../FailedItems';
+import { FailedItems } from '../unsent/UnsentItems';
 import { applyQueuedItems } from './taskList';
 import { TaskRow, TaskRowFrame } from './TaskRow';
 

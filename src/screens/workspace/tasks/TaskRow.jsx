@@ -9,7 +9,7 @@ import { Text } from '../../../components/display/Text';
 import { useToast } from '../../../components/feedback/ToastProvider';
 import { TYPE_STYLES } from '../../../constants/collaborations';
 import { formatDueDate } from '../dueDates';
-import { PendingTag } from '../PendingTag';
+import { PendingTag } from '../unsent/PendingTag';
 import { isOverdue } from './taskList';
 
 // The sheet has the whole title, and a read-only task has no sheet.
@@ -46,21 +46,22 @@ function StateButton({ task }) {
   );
 }
 
-function TaskDetails({ task }) {
+function TaskDetails({ task, isReadOnly }) {
   const { t } = useTranslation('workspace');
   const { dueDate, state, assignee, collaboration, isPending } = task;
   const assigneeText = assignee?.displayName ?? t('tasks.unassigned');
   const stateText = t(`tasks.states.${state}`);
   const undatedText = collaboration ? stateText : assigneeText;
+  const isDue = Boolean(dueDate) && state !== 'done' && !isReadOnly;
   return (
     <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
       <Text
         variant="caption"
-        color={isOverdue(task) ? 'error' : 'muted'}
+        color={isDue && isOverdue(task) ? 'error' : 'muted'}
         numberOfLines={1}
         className="shrink"
       >
-        {dueDate && state !== 'done' ? formatDueDate(dueDate) : undatedText}
+        {isDue ? formatDueDate(dueDate) : undatedText}
       </Text>
       {isPending && <PendingTag />}
     </View>
@@ -102,7 +103,7 @@ export const TaskRow = memo(function TaskRow({ task, isReadOnly, onPress }) {
           >
             {task.title}
           </Text>
-          <TaskDetails task={task} />
+          <TaskDetails task={task} isReadOnly={isReadOnly} />
         </View>
         {task.assignee && !task.collaboration && (
           <View

@@ -10,8 +10,9 @@ import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useQueuedItems } from '../../../hooks/useQueuedItems';
 import { isTaskItem } from '../../../store/offlineQueue';
 import { toggleItem } from '../../../utils/arrays';
-import { FailedItems } from '../FailedItems';
 import { TabLayout, tabStyles } from '../TabLayout';
+import { getDraftName } from '../unsent/UnsentDraft';
+import { FailedItems } from '../unsent/UnsentItems';
 import { useWorkspace } from '../WorkspaceContext';
 import { applyQueuedItems, groupTasks, TASK_FILTERS } from './taskList';
 import { TaskGroupHeader, TaskListHeader } from './TaskListHeader';
@@ -54,6 +55,7 @@ export function TasksTab() {
     isReadOnly ? [] : ['done'],
   );
   const [editedTask, setEditedTask] = useState(null);
+  const draftName = getDraftName('task', collaborationId);
 
   const tasks = useMemo(
     () => applyQueuedItems(query.data ?? [], queuedItems, team),
@@ -132,9 +134,10 @@ export function TasksTab() {
     <>
       <TabLayout
         query={query}
+        draftName={draftName}
         footer={
           <Composer
-            draftName={`task:${collaborationId}`}
+            draftName={draftName}
             label={t('tasks.placeholder')}
             submitLabel={t('tasks.add')}
             submitIcon="plus"

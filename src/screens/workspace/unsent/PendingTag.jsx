@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Tag } from '../../components/display/Tag';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { Tag } from '../../../components/display/Tag';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 
 // On a good connection the acknowledgement arrives within this time, and the tag would flicker.
 const ONLINE_DELAY_MS = 700;
