@@ -5,6 +5,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { client } from './client';
+import { getCollaborationPath } from './collaborations';
 import {
   createListOptions,
   createQueryOptions,
@@ -15,8 +16,6 @@ import {
 
 const KEY = ['collaborations', 'applications'];
 const PENDING_KEY = [...KEY, 'pending'];
-
-const getCollaborationPath = id => `/collaborations/${encodeURIComponent(id)}`;
 
 /** `data` is an array of `Schemas['OwnApplication']`. */
 export function useOwnApplications() {

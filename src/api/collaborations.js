@@ -16,12 +16,23 @@ import {
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 const MINE_KEY = ['collaborations', 'mine'];
-const getPath = id => `/collaborations/${encodeURIComponent(id)}`;
+
+export function getCollaborationPath(id) {
+  return `/collaborations/${encodeURIComponent(id)}`;
+}
+
+/**
+ * Bypasses the query cache, and rejects at once when offline.
+ * @returns {Promise<Schemas['CollaborationDetail']>}
+ */
+export function fetchCollaboration(id) {
+  return client.get(getCollaborationPath(id));
+}
 
 /** `data` is a `Schemas['CollaborationDetail']`. Without an `id`, nothing is requested. */
 export function useCollaboration(id) {
   return useQuery({
-    ...createQueryOptions(['collaborations', id], getPath(id)),
+    ...createQueryOptions(['collaborations', id], getCollaborationPath(id)),
     ...OFFLINE_COPY,
     enabled: Boolean(id),
   });
@@ -88,7 +99,7 @@ function useCollaborationMutation(mutationFn) {
 export function useSaveCollaboration() {
   return useCollaborationMutation(({ id, ...fields }) =>
     id
-      ? client.patch(getPath(id), fields)
+      ? client.patch(getCollaborationPath(id), fields)
       : client.post('/collaborations', fields),
   );
 }
@@ -96,20 +107,20 @@ export function useSaveCollaboration() {
 /** Takes `{id, action}`. `action` is 'publish', 'start', 'complete', 'cancel' or 'leave'. */
 export function useCollaborationAction() {
   return useCollaborationMutation(({ id, action }) =>
-    client.post(`${getPath(id)}/${action}`),
+    client.post(`${getCollaborationPath(id)}/${action}`),
   );
 }
 
 export function useRemoveMember() {
   return useCollaborationMutation(({ id, memberId }) =>
-    client.delete(`${getPath(id)}/members/${memberId}`),
+    client.delete(`${getCollaborationPath(id)}/members/${memberId}`),
   );
 }
 
 export function useDeleteDraft() {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: id => client.delete(getPath(id)),
+    mutationFn: id => client.delete(getCollaborationPath(id)),
     onSuccess: () => {
       queryClient.invalidateQueries({ queryKey: MINE_KEY });
     },

@@ -11,6 +11,8 @@ import {
 import { closeApp, renderApp } from '../../../../dev/testing/renderApp';
 
 const UPDATE_ROUTE = 'PATCH /collaborations/clinics';
+const PILOT = { id: 'pilot', title: 'Pilot', dueDate: '2027-03-01' };
+const LAUNCH = { id: 'launch', title: 'Launch', dueDate: '2027-04-01' };
 
 async function renderStep(stepNumber, overrides) {
   const app = await renderForm({
@@ -20,6 +22,13 @@ async function renderStep(stepNumber, overrides) {
   for (let step = 1; step < stepNumber; step++) {
     await pressButton(app.user, 'Next');
   }
+  return app;
+}
+
+async function renamePilot() {
+  const app = await renderStep(4, { milestones: [PILOT] });
+  await pressButton(app.user, /^Pilot/);
+  await app.user.paste(screen.getByLabelText('Milestone'), 'First pilot');
   return app;
 }
 
@@ -69,20 +78,27 @@ test('milestones outside the dates can be spaced evenly', async () => {
   ]);
 });
 
+test('saving keeps a milestone that was added while the form was open', async () => {
+  const { user, server } = await renamePilot();
+  server.state.collaborationDetails[0].milestones.push(LAUNCH);
+
+  await pressButton(user, 'Save');
+
+  expect(listBodies(server, UPDATE_ROUTE)).toEqual([
+    { milestones: [{ ...PILOT, title: 'First pilot' }, LAUNCH] },
+  ]);
+});
+
 test('restored changes keep a milestone that was added in the workspace', async () => {
-  const pilot = { id: 'pilot', title: 'Pilot', dueDate: '2027-03-01' };
-  const launch = { id: 'launch', title: 'Launch', dueDate: '2027-04-01' };
-  const { user, server } = await renderStep(4, { milestones: [pilot] });
-  await pressButton(user, /^Pilot/);
-  await user.paste(screen.getByLabelText('Milestone'), 'First pilot');
+  const { user, server } = await renamePilot();
   await closeApp();
-  server.state.collaborationDetails[0].milestones.push(launch);
+  server.state.collaborationDetails[0].milestones.push(LAUNCH);
 
   await renderForm({ server, path: 'collaboration-form/clinics' });
   await pressButton(user, 'Save');
 
   expect(listBodies(server, UPDATE_ROUTE)).toEqual([
-    { milestones: [{ ...pilot, title: 'First pilot' }, launch] },
+    { milestones: [{ ...PILOT, title: 'First pilot' }, LAUNCH] },
   ]);
 });
 

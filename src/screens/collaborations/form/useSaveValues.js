@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSaveCollaboration } from '../../../api/collaborations';
+import {
+  fetchCollaboration,
+  useSaveCollaboration,
+} from '../../../api/collaborations';
 import { useCurrentMember } from '../../../api/currentMember';
 import { useToast } from '../../../components/feedback/ToastProvider';
 import { LIMITS } from '../../../constants/api';
@@ -12,9 +15,24 @@ import {
   convertToRequestBody,
   pickChanges,
 } from './formValues';
+import { mergeMilestones } from './mergeMilestones';
 import { useUnsavedWork } from './useUnsavedWork';
 
 const MAX_TOPICS = LIMITS.CollaborationCreate.topics.maxItems;
+
+/** Omits unchanged fields and merges milestones, so an edit cannot undo a teammate's change. */
+async function buildUpdate(values, saved) {
+  const update = { id: saved.id, ...pickChanges(values, saved.values) };
+  if (update.milestones) {
+    const collaboration = await fetchCollaboration(saved.id);
+    update.milestones = mergeMilestones({
+      base: saved.values.milestones,
+      edited: values.milestones,
+      latest: collaboration.milestones,
+    });
+  }
+  return update;
+}
 
 /**
  * Returns `saved`, the `{id, clientId, values}` that the server holds (no `id` before the first
@@ -37,11 +55,9 @@ export function useSaveValues(collaboration, storedClientId) {
   const { saveDraft: storeWork } = useUnsavedWork(saved.id);
 
   async function sendValues(values) {
-    const { id, clientId } = saved;
-    // An edit omits unchanged fields, so it cannot undo a change made in the workspace.
-    const fields = id
-      ? { id, ...pickChanges(values, saved.values) }
-      : { clientId, ...values };
+    const fields = saved.id
+      ? await buildUpdate(values, saved)
+      : { clientId: saved.clientId, ...values };
     try {
       return await saveCollaboration.mutateAsync(convertToRequestBody(fields));
     } catch (error) {

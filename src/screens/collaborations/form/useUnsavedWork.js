@@ -1,5 +1,6 @@
 import { useDraft } from '../../../hooks/useDraft';
 import { createMilestone, pickChanges } from './formValues';
+import { mergeMilestones } from './mergeMilestones';
 
 /** The stored work of a collaboration's form, or of a new one without an id. */
 export function useUnsavedWork(collaborationId) {
@@ -9,22 +10,24 @@ export function useUnsavedWork(collaborationId) {
 /** Returns what to store for the form's `values`, or undefined when they equal `saved.values`. */
 export function buildUnsavedWork(values, saved) {
   const changes = pickChanges(values, saved.values);
-  const knownMilestoneIds = saved.values.milestones.map(({ id }) => id);
   return Object.keys(changes).length > 0
-    ? { clientId: saved.clientId, changes, knownMilestoneIds }
+    ? {
+        clientId: saved.clientId,
+        changes,
+        baseMilestones: saved.values.milestones,
+      }
     : undefined;
 }
 
-/** Returns the stored changes, plus the milestones added in the workspace since they were stored. */
-export function restoreChanges({ changes, knownMilestoneIds }, collaboration) {
-  if (!changes.milestones || !collaboration?.publishedAt) {
+/** Returns the stored changes, merged with the milestone changes made elsewhere since. */
+export function restoreChanges({ changes, baseMilestones }, collaboration) {
+  if (!changes.milestones || !collaboration) {
     return changes;
   }
-  const addedMilestones = collaboration.milestones
-    .filter(({ id }) => !knownMilestoneIds.includes(id))
-    .map(createMilestone);
-  return {
-    ...changes,
-    milestones: [...changes.milestones, ...addedMilestones],
-  };
+  const milestones = mergeMilestones({
+    base: baseMilestones,
+    edited: changes.milestones,
+    latest: collaboration.milestones.map(createMilestone),
+  });
+  return { ...changes, milestones };
 }
