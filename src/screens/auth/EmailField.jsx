@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/forms/TextField';
 import { LIMITS } from '../../constants/api';
 
-export function EmailField(props) {
+/** With `nextFieldRef`, the return key focuses that field and keeps the keyboard open. */
+export function EmailField({ nextFieldRef, ...props }) {
   const { t } = useTranslation('auth');
   return (
     <TextField
@@ -15,6 +16,11 @@ export function EmailField(props) {
       autoComplete="email"
       autoCapitalize="none"
       autoCorrect={false}
+      {...(nextFieldRef && {
+        enterKeyHint: 'next',
+        submitBehavior: 'submit',
+        onSubmitEditing: () => nextFieldRef.current.focus(),
+      })}
       {...props}
     />
   );

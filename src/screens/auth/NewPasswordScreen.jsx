@@ -3,10 +3,12 @@ import { useResetPassword } from '../../api/auth';
 import { PasswordField } from '../../components/forms/PasswordField';
 import { LIMITS } from '../../constants/api';
 import { AuthFormScreen } from './AuthFormScreen';
+import { useSignInAttempt } from './SignInAttempt';
 
-export function NewPasswordScreen({ route }) {
+export function NewPasswordScreen() {
   const { t } = useTranslation('auth');
-  const resetPassword = useResetPassword(route.params.signInResponse);
+  const { signInResponse } = useSignInAttempt();
+  const resetPassword = useResetPassword(signInResponse);
   return (
     <AuthFormScreen
       title={t('newPassword.title')}

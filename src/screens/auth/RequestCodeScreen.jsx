@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { useRequestCode } from '../../api/auth';
 import { Text } from '../../components/display/Text';
@@ -5,6 +6,7 @@ import { PasswordField } from '../../components/forms/PasswordField';
 import { LIMITS } from '../../constants/api';
 import { AuthFormScreen } from './AuthFormScreen';
 import { EmailField } from './EmailField';
+import { useSignInAttempt } from './SignInAttempt';
 
 function ConsentNote({ onOpenPage }) {
   const { t } = useTranslation('auth');
@@ -36,10 +38,13 @@ export function RequestCodeScreen({ navigation, route }) {
   const { purpose, email } = route.params;
   const { t } = useTranslation('auth');
   const requestCode = useRequestCode();
+  const { updateAttempt } = useSignInAttempt();
+  const passwordRef = useRef();
 
   async function sendCode(credentials) {
     const { challengeId } = await requestCode.mutateAsync(credentials);
-    navigation.navigate('VerifyCode', { purpose, credentials, challengeId });
+    updateAttempt({ credentials, challengeId });
+    navigation.navigate('VerifyCode', { purpose });
   }
 
   return (
@@ -52,15 +57,21 @@ export function RequestCodeScreen({ navigation, route }) {
     >
       {form => (
         <>
-          <EmailField onSubmitEditing={form.submit} />
-          {purpose === 'signUp' && (
-            <PasswordField
-              isNew
-              name="password"
-              label={t('password')}
-              limits={LIMITS.SignUpRequest.password}
-              onSubmitEditing={form.submit}
-            />
+          {purpose === 'signUp' ? (
+            <>
+              <EmailField nextFieldRef={passwordRef} />
+              <PasswordField
+                ref={passwordRef}
+                enterKeyHint="go"
+                isNew
+                name="password"
+                label={t('password')}
+                limits={LIMITS.SignUpRequest.password}
+                onSubmitEditing={form.submit}
+              />
+            </>
+          ) : (
+            <EmailField enterKeyHint="send" onSubmitEditing={form.submit} />
           )}
           <ConsentNote
             onOpenPage={page => navigation.navigate('Legal', { page })}

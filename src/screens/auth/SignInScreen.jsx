@@ -41,10 +41,7 @@ export function SignInScreen({ navigation }) {
                 {t('signIn.description')}
               </Text>
               {hasExpired && <Notice message={t('signIn.expired')} />}
-              <EmailField
-                enterKeyHint="next"
-                onSubmitEditing={() => passwordRef.current.focus()}
-              />
+              <EmailField nextFieldRef={passwordRef} />
               <PasswordField
                 ref={passwordRef}
                 name="password"

@@ -8,9 +8,10 @@ import { TextField } from '../../components/forms/TextField';
 import { FONTS } from '../../constants/tokens';
 import { startSession } from '../../store/session';
 import { AuthFormScreen } from './AuthFormScreen';
+import { useSignInAttempt } from './SignInAttempt';
 
 export function VerifyCodeScreen({ navigation, route }) {
-  const { purpose, credentials, challengeId } = route.params;
+  const { credentials, challengeId, updateAttempt } = useSignInAttempt();
   const { t } = useTranslation('auth');
   const dispatch = useDispatch();
   const showToast = useToast();
@@ -19,8 +20,9 @@ export function VerifyCodeScreen({ navigation, route }) {
 
   async function submitCode({ code }) {
     const signInResponse = await verifyCode.mutateAsync({ challengeId, code });
-    if (purpose === 'resetPassword') {
-      navigation.replace('NewPassword', { signInResponse });
+    if (route.params.purpose === 'resetPassword') {
+      updateAttempt({ signInResponse });
+      navigation.replace('NewPassword');
     } else {
       await dispatch(startSession(signInResponse));
     }
@@ -29,7 +31,7 @@ export function VerifyCodeScreen({ navigation, route }) {
   function resendCode(form) {
     requestCode.mutate(credentials, {
       onSuccess: challenge => {
-        navigation.setParams(challenge);
+        updateAttempt({ challengeId: challenge.challengeId });
         form.restart();
         showToast(t('verifyCode.resent'));
       },

@@ -52,3 +52,13 @@ test('a revoked token returns to Sign-in', async () => {
     await screen.findByText('Your session has ended. Sign in again.'),
   ).toBeOnTheScreen();
 });
+
+test('a member whose profile fails to load can sign out', async () => {
+  const server = createInMemoryServer();
+  server.failRoute('GET /members/me', 500);
+  const { user } = await renderApp({ server });
+
+  await user.press(await screen.findByRole('button', { name: 'Sign out' }));
+
+  expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+});

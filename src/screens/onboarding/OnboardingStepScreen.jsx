@@ -1,9 +1,5 @@
 import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useLogOut } from '../../api/auth';
-import { Button } from '../../components/controls/Button';
-import { Logo } from '../../components/display/Logo';
 import { FormError } from '../../components/forms/FormError';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { ScreenHeader } from '../../components/layout/Headers';
@@ -13,22 +9,8 @@ import {
   ScreenFooter,
 } from '../../components/layout/Screen';
 import { StepProgress } from '../../components/layout/StepProgress';
+import { SignOutHeader } from '../auth/SignOutHeader';
 import { STEPS } from './steps';
-
-function FirstStepHeader() {
-  const { t } = useTranslation();
-  const logOut = useLogOut();
-  return (
-    <View className="min-h-14 flex-row items-center justify-between pl-5 pr-3">
-      <Logo size={32} />
-      <Button
-        variant="link"
-        label={t('actions.signOut')}
-        onPress={logOut.mutate}
-      />
-    </View>
-  );
-}
 
 export function OnboardingStepScreen({ navigation, route }) {
   const { stepIndex } = route.params;
@@ -54,7 +36,7 @@ export function OnboardingStepScreen({ navigation, route }) {
 
   return (
     <Screen>
-      {stepIndex === 0 ? <FirstStepHeader /> : <ScreenHeader />}
+      {stepIndex === 0 ? <SignOutHeader /> : <ScreenHeader />}
       <ScreenBody gap={16}>
         <StepProgress
           stepIndex={stepIndex}
