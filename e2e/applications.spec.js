@@ -162,7 +162,7 @@ test('journey: a business staffs a paid project', async ({ openApp }) => {
   await pressButton(page, 'Decline 1 application');
   await page.getByRole('radio', { name: 'Developer · 1' }).click();
   await pressButton(page, 'Accept Jun W');
-  await pressButton(page, 'Open workspace');
+  await pressButton(page, 'Open Workspace');
   await expectTeammate(page, 'Maya L');
   await expectTeammate(page, 'Jun W');
 
@@ -225,6 +225,6 @@ test('journey: a researcher invites a specialist', async ({ openApp }) => {
   await applyFromDetail(specialistPage, 'Data analyst');
 
   await pressButton(page, 'Accept Yuna Park');
-  await pressButton(page, 'Open workspace');
+  await pressButton(page, 'Open Workspace');
   await expectTeammate(page, 'Yuna Park');
 });

@@ -11,6 +11,8 @@ import { configureClient } from './api/client';
 import { ConfirmProvider } from './components/feedback/ConfirmProvider';
 import { ErrorBoundary } from './components/feedback/ErrorBoundary';
 import { ToastProvider } from './components/feedback/ToastProvider';
+import { SheetStackProvider } from './components/layout/SheetStack';
+import { usePendingLink } from './navigation/deepLinks';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext } from './services/ServicesContext';
 import { createStore } from './store/createStore';
@@ -27,6 +29,8 @@ function addForegroundListener(listener) {
 /** `services` holds the adapters of src/services, or their stand-ins. */
 export function App({ services }) {
   const [store] = useState(createStore);
+  // Outside the ErrorBoundary, so that restarting does not reopen a link that crashed.
+  const pendingLink = usePendingLink();
 
   useEffect(() => {
     configureClient(services.transport, store);
@@ -43,11 +47,13 @@ export function App({ services }) {
             <StoreProvider store={store}>
               <ThemeProvider>
                 <ErrorBoundary>
-                  <ToastProvider>
-                    <ConfirmProvider>
-                      <RootNavigator />
-                    </ConfirmProvider>
-                  </ToastProvider>
+                  <SheetStackProvider>
+                    <ToastProvider>
+                      <ConfirmProvider>
+                        <RootNavigator pendingLink={pendingLink} />
+                      </ConfirmProvider>
+                    </ToastProvider>
+                  </SheetStackProvider>
                 </ErrorBoundary>
               </ThemeProvider>
             </StoreProvider>

@@ -1,5 +1,5 @@
-const { enterMailedCode } = require('../support/accounts');
-const { PASSWORD } = require('../support/api');
+const { enterMailedCode, signIn } = require('../support/accounts');
+const { createMember, PASSWORD } = require('../support/api');
 const { test } = require('../support/fixtures');
 const { getField, pressButton } = require('../support/locators');
 const { captureScreen } = require('./capture');
@@ -16,6 +16,12 @@ test('sign-in and sign-up', async ({ openApp }) => {
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'accounts-sign-in-refused');
 
+  await page.context().setOffline(true);
+  await pressButton(page, 'Sign in');
+  await page.getByText("You're offline").waitFor();
+  await captureScreen(page, 'accounts-sign-in-offline');
+
+  await page.context().setOffline(false);
   await pressButton(page, 'Create an account');
   await pressButton(page, 'Create account');
   await captureScreen(page, 'accounts-sign-up');
@@ -54,4 +60,22 @@ test('password reset and onboarding', async ({ openApp }) => {
   await pressButton(page, 'Use my location');
   await getField(page, 'City (optional)').fill('malm');
   await captureScreen(page, 'onboarding-city');
+});
+
+test('a profile that fails to load', async ({ openApp }) => {
+  const page = await openApp();
+  const { email } = await createMember();
+  await page.route('**/members/me', route => route.fulfill({ status: 500 }));
+  await signIn(page, email);
+  await page.getByText("That didn't load").waitFor();
+  await captureScreen(page, 'accounts-profile-error');
+});
+
+test('legal pages', async ({ openApp }) => {
+  const member = await createMember();
+  for (const name of ['terms', 'privacy', 'guidelines', 'credits', 'unknown']) {
+    const page = await openApp(member, `/legal/${name}`);
+    await page.getByRole('button', { name: 'Back' }).waitFor();
+    await captureScreen(page, `legal-${name}`);
+  }
 });

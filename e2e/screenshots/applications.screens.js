@@ -75,7 +75,7 @@ test('review applicants', async ({ openApp }) => {
   await captureScreen(page, 'applications-decline');
 
   await pressButton(page, 'Decline 1 application');
-  await captureOnceVisible(page, 'Every seat', 'applications-seats-filled');
+  await captureOnceVisible(page, 'is filled', 'applications-seats-filled');
 
   await pressButton(page, 'Past decisions');
   await captureOnceVisible(page, 'You wrote', 'applications-past-decisions');

@@ -60,6 +60,11 @@ test('the form', async ({ openApp }) => {
   await pressButton(page, 'Next');
   await captureScreen(page, 'form-4');
 
+  await page.getByRole('button', { name: /^Target end date/ }).click();
+  await captureScreen(page, 'form-4-calendar');
+
+  await page.getByRole('radio', { checked: true }).last().click();
+
   await pressButton(page, 'Add another milestone');
   await scrollToText(page, 'Milestone');
   await page.context().setOffline(true);
@@ -139,6 +144,9 @@ test('Detail for the owner', async ({ openApp }) => {
     if (status === 'in_progress') {
       await scrollToText(page, 'Team');
       await captureScreen(page, 'detail-owner-team');
+
+      await page.getByRole('button', { name: /complete/i }).click();
+      await captureScreen(page, 'detail-confirm');
     }
   }
 });

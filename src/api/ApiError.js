@@ -13,6 +13,11 @@ export class ApiError extends Error {
     return this.status === 0;
   }
 
+  /** The resource is gone or forbidden, so a cached copy must not be shown. */
+  get isUnavailable() {
+    return this.status === 403 || this.status === 404;
+  }
+
   get isRetryable() {
     return this.isOffline || this.status >= 500;
   }

@@ -25,6 +25,8 @@ export function useCurrentMember() {
 export function useUpdateCurrentMember() {
   const queryClient = useQueryClient();
   return useMutation({
+    // Mutations of one scope run in series, so the last change is the one stored.
+    scope: { id: 'currentMember' },
     /** @param {Schemas['MemberUpdate']} changes */
     mutationFn: changes => client.patch('/members/me', changes),
     onSuccess: member => {

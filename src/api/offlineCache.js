@@ -21,15 +21,23 @@ function truncatePages(data) {
   };
 }
 
+/** JSON would drop an error's message and getters, and the query refetches after a restart. */
+function omitError(query) {
+  return {
+    ...query,
+    state: { ...query.state, error: null, status: 'success' },
+  };
+}
+
 /** Serializes the current member, then the most recently updated queries that fit. */
 export function serializeCache(cache) {
   const getPriority = query =>
     query.queryHash === hashKey(CURRENT_MEMBER_KEY)
       ? Infinity
       : query.state.dataUpdatedAt;
-  const sortedQueries = [...cache.clientState.queries].sort(
-    (first, second) => getPriority(second) - getPriority(first),
-  );
+  const sortedQueries = cache.clientState.queries
+    .map(omitError)
+    .sort((first, second) => getPriority(second) - getPriority(first));
   const queries = [];
   let characterCount = 0;
   for (const query of sortedQueries) {
@@ -66,7 +74,9 @@ export function createPersistOptions(memberId, store) {
     buster: version,
     dehydrateOptions: {
       shouldDehydrateQuery: query =>
-        query.meta?.hasOfflineCopy && query.state.data !== undefined,
+        query.meta?.hasOfflineCopy &&
+        query.state.data !== undefined &&
+        !query.state.error?.isUnavailable,
       shouldDehydrateMutation: () => false,
       serializeData: truncatePages,
     },

@@ -74,3 +74,5 @@ export const RADII = { control: 12, card: 16, sheet: 24 };
 export const GUTTER = 20;
 export const GAP = 12;
 export const MIN_TOUCH_TARGET = 44;
+// For text in bars and side-by-side controls, where a larger size would split words.
+export const MAX_COMPACT_FONT_SCALE = 1.4;

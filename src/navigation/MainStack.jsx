@@ -13,8 +13,8 @@ export function MainStack({ pendingLink }) {
 
   useEffect(() => {
     if (url) {
-      openLink(navigation, url);
       clearUrl();
+      openLink(navigation, url);
     }
   }, [navigation, url, clearUrl]);
 

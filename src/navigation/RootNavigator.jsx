@@ -11,7 +11,6 @@ import { selectSession } from '../store/session';
 import { createNavigationTheme } from '../theme/libraryThemes';
 import { useTheme } from '../theme/ThemeProvider';
 import { AuthStack } from './AuthStack';
-import { usePendingLink } from './deepLinks';
 import { SignedInRoot } from './SignedInRoot';
 
 const REFETCH_AFTER_MS = 30_000;
@@ -55,9 +54,8 @@ function Navigation({ children }) {
   );
 }
 
-export function RootNavigator() {
+export function RootNavigator({ pendingLink }) {
   const { isRestored, memberId } = useSelector(selectSession);
-  const pendingLink = usePendingLink();
 
   if (!isRestored) {
     return null;

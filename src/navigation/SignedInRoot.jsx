@@ -1,10 +1,12 @@
 import { View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useCurrentMemberQuery } from '../api/currentMember';
 import { RealtimeProvider } from '../api/RealtimeProvider';
 import { Logo } from '../components/display/Logo';
 import { QueryFallback } from '../components/feedback/QueryState';
 import { Screen } from '../components/layout/Screen';
+import { SheetHost } from '../components/layout/SheetStack';
+import { SignOutHeader } from '../screens/auth/SignOutHeader';
+import { MyCollaborationsLoader } from '../screens/collaborations/mine/MyCollaborationsLoader';
 import { OnboardingFlow } from '../screens/onboarding/OnboardingFlow';
 import { PurchaseObserver } from '../screens/plans/PurchaseObserver';
 import { MainStack } from './MainStack';
@@ -23,6 +25,7 @@ export function SignedInRoot({ pendingLink }) {
   if (!memberQuery.data) {
     return (
       <Screen>
+        {(memberQuery.isError || memberQuery.isPaused) && <SignOutHeader />}
         <QueryFallback query={memberQuery} skeleton={<LaunchLogo />} />
       </Screen>
     );
@@ -33,10 +36,11 @@ export function SignedInRoot({ pendingLink }) {
   return (
     <RealtimeProvider>
       <PurchaseObserver />
+      <MyCollaborationsLoader />
       {/* Sheets render here, inside the member's query, navigation and socket contexts. */}
-      <Portal.Host>
+      <SheetHost>
         <MainStack pendingLink={pendingLink} />
-      </Portal.Host>
+      </SheetHost>
     </RealtimeProvider>
   );
 }

@@ -25,6 +25,7 @@ export function getInitials(name) {
     .toUpperCase();
 }
 
-export function getFirstName(name) {
-  return name.split(' ')[0];
+/** Returns the member's first name, or the whole placeholder name of a deleted member. */
+export function getShortName({ displayName, isDeleted }) {
+  return isDeleted ? displayName : displayName.split(' ')[0];
 }

@@ -34,7 +34,7 @@ export function validateTags(
 }
 
 /** Converts an ApiError to the value that final-form's `onSubmit` returns on failure. */
-export function convertToFormErrors(error) {
+function convertToFormErrors(error) {
   if (!error.fields) {
     return { [FORM_ERROR]: error.message };
   }

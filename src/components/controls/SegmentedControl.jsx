@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { MAX_COMPACT_FONT_SCALE } from '../../constants/tokens';
 import { Text } from '../display/Text';
 
 /** `options` is an array of `{value, label}`. */
@@ -28,6 +29,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             >
               <Text
                 variant="control"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 color={isSelected ? 'text' : 'muted'}
                 className="text-center"
               >

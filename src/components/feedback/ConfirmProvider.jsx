@@ -5,6 +5,7 @@ import { Dialog } from 'react-native-paper';
 import { RADII } from '../../constants/tokens';
 import { Button } from '../controls/Button';
 import { PageTitle } from '../layout/Headers';
+import { CoverableView } from '../layout/SheetStack';
 
 const ConfirmContext = createContext();
 
@@ -24,7 +25,7 @@ export function ConfirmProvider({ children }) {
 
   return (
     <ConfirmContext value={confirmAction}>
-      {children}
+      <CoverableView isCovered={Boolean(request)}>{children}</CoverableView>
       {request && (
         <Dialog
           visible

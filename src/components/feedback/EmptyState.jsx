@@ -39,7 +39,7 @@ export function EmptyState({
         </Text>
       )}
       {action && (
-        <View className="mt-3 max-w-full">
+        <View className="mt-3 min-w-40 max-w-full">
           <Button {...action} />
         </View>
       )}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTone } from '../../theme/ThemeProvider';
 import { Button } from '../controls/Button';
 import { Icon } from '../display/Icon';
@@ -28,6 +29,11 @@ export function Notice({
       </Text>
     </View>
   );
+}
+
+export function ErrorNotice({ message }) {
+  useAnnouncement(message);
+  return <Notice tone="error" icon="alert-circle-outline" message={message} />;
 }
 
 /** A full-width strip under a header. `action` holds Button props. */

@@ -1,12 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { ScreenBody } from '../layout/Screen';
 import { EmptyState } from './EmptyState';
 import { Banner } from './Notice';
 import { Skeleton } from './Skeleton';
 
-function isUnavailable({ error }) {
-  return error?.status === 403 || error?.status === 404;
+export function hasUsableData({ data, error }) {
+  return data !== undefined && !error?.isUnavailable;
+}
+
+export function NotFoundState({ message }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="map-marker-question-outline"
+      tone="neutral"
+      title={t('states.notFoundTitle')}
+      message={message}
+    />
+  );
 }
 
 /** What to show in place of a query's data: loading, offline, not found or error. */
@@ -29,15 +42,8 @@ export function QueryFallback({ query, skeleton = <Skeleton /> }) {
       />
     );
   }
-  if (isUnavailable(query)) {
-    return (
-      <EmptyState
-        icon="map-marker-question-outline"
-        tone="neutral"
-        title={t('states.notFoundTitle')}
-        message={query.error.message}
-      />
-    );
+  if (query.error?.isUnavailable) {
+    return <NotFoundState message={query.error.message} />;
   }
   if (query.error) {
     return (
@@ -57,7 +63,7 @@ export function QueryFallback({ query, skeleton = <Skeleton /> }) {
 export function RefreshNotice({ query }) {
   const { t } = useTranslation();
   const isOffline = !useIsOnline() || query.error?.isOffline;
-  if (query.data === undefined || !(isOffline || query.error)) {
+  if (!hasUsableData(query) || !(isOffline || query.error)) {
     return null;
   }
   const retry = query.isFetchNextPageError
@@ -78,11 +84,11 @@ export function RefreshNotice({ query }) {
 
 /** Calls `children(data)` once the query has data, and shows its other states. */
 export function QueryState({ query, skeleton, children }) {
-  if (query.data === undefined || isUnavailable(query)) {
+  if (!hasUsableData(query)) {
     return (
-      <View className="flex-1 overflow-hidden px-5 pt-1">
+      <ScreenBody>
         <QueryFallback query={query} skeleton={skeleton} />
-      </View>
+      </ScreenBody>
     );
   }
   return (

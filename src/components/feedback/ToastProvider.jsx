@@ -1,8 +1,11 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII } from '../../constants/tokens';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { useHasOpenSheet } from '../layout/SheetStack';
 
 // Clears the tab bar or a ScreenFooter.
 const BOTTOM_OFFSET = 76;
@@ -11,11 +14,32 @@ const DURATION_WITH_ACTION_MS = 7000;
 
 const ToastContext = createContext();
 
+/** While a sheet is open, the toast moves to the top and has no action, so the sheet stays usable. */
+function Toast({ message, action, onDismiss }) {
+  const { top } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const hasOpenSheet = useHasOpenSheet();
+  const shownAction = hasOpenSheet ? undefined : action;
+  useAnnouncement(message);
+  return (
+    <Snackbar
+      visible
+      action={shownAction}
+      duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
+      onDismiss={onDismiss}
+      pointerEvents={shownAction ? 'box-none' : 'none'}
+      wrapperStyle={
+        hasOpenSheet ? { top } : { bottom: keyboardHeight + BOTTOM_OFFSET }
+      }
+      style={styles.snackbar}
+    >
+      {message}
+    </Snackbar>
+  );
+}
+
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState({ id: 0 });
-  const keyboardHeight = useKeyboardState(state =>
-    state.isVisible ? state.height : 0,
-  );
 
   const showToast = useCallback(
     (message, action) =>
@@ -27,18 +51,12 @@ export function ToastProvider({ children }) {
     <ToastContext value={showToast}>
       {children}
       {Boolean(toast.message) && (
-        <Snackbar
+        <Toast
           key={toast.id}
-          visible
+          message={toast.message}
           action={toast.action}
-          duration={toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
           onDismiss={() => setToast(({ id }) => ({ id }))}
-          pointerEvents={toast.action ? 'box-none' : 'none'}
-          wrapperStyle={{ bottom: keyboardHeight + BOTTOM_OFFSET }}
-          style={styles.snackbar}
-        >
-          {toast.message}
-        </Snackbar>
+        />
       )}
     </ToastContext>
   );

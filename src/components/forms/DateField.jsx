@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable } from 'react-native';
+import { Pressable } from 'react-native';
 import { formatDate } from '../../utils/dates';
 import { getFieldError } from '../../utils/validation';
 import { Icon } from '../display/Icon';
@@ -18,11 +18,6 @@ export function DateField({ name, label, validate, minDate, isOptional }) {
   const error = getFieldError(meta);
   const text = date ? formatDate(date) : t('date.placeholder');
 
-  function openCalendar() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function selectDate(selectedDate) {
     input.onChange(selectedDate);
     input.onBlur();
@@ -34,7 +29,7 @@ export function DateField({ name, label, validate, minDate, isOptional }) {
       <Pressable
         role="button"
         aria-label={`${label}, ${text}`}
-        onPress={openCalendar}
+        onPress={() => setIsOpen(true)}
         className={`min-h-12 flex-row items-center gap-2.5 rounded-control border bg-surface px-3.5 active:opacity-60 ${
           error ? 'border-error' : 'border-border'
         }`}

@@ -1,10 +1,8 @@
 import { useFormState } from 'react-final-form';
-import { Notice } from '../feedback/Notice';
+import { ErrorNotice } from '../feedback/Notice';
 
 /** Shows a submission error that belongs to no single field. */
 export function FormError() {
   const { submitError } = useFormState({ subscription: { submitError: true } });
-  return submitError ? (
-    <Notice tone="error" icon="alert-circle-outline" message={submitError} />
-  ) : null;
+  return submitError ? <ErrorNotice message={submitError} /> : null;
 }

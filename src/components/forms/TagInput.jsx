@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTagSuggestions } from '../../api/tags';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { toggleItem } from '../../utils/arrays';
 import { appendTags, includesTag, TAG_SEPARATORS } from '../../utils/tags';
 import { normalizeKey } from '../../utils/text';
 import { Chip, ChipGroup } from '../controls/Chip';
@@ -28,6 +29,24 @@ function useSuggestedNames({ kind, text, tags, count }) {
     .filter(name => !includesTag(tags, name))
     .slice(0, count);
   return includesTag(tags, text) ? newNames : appendTags(newNames, text);
+}
+
+function SelectedTags({ tags, onRemove }) {
+  const { t } = useTranslation();
+  return (
+    <ChipGroup>
+      {tags.map(name => (
+        <Chip
+          key={name}
+          label={name}
+          trailingIcon="close"
+          isSelected
+          aria-label={t('tags.remove', { name })}
+          onPress={() => onRemove(name)}
+        />
+      ))}
+    </ChipGroup>
+  );
 }
 
 /**
@@ -72,12 +91,19 @@ export function TagInput({
         label={label}
         hint={hint}
         error={error}
-        counter={
+        labelNote={
           tags.length > 0 &&
           maxItems &&
           t('tags.counter', { used: tags.length, max: maxItems })
         }
       >
+        {/* Above the input, so that the suggestions stay clear of the keyboard. */}
+        {tags.length > 0 && (
+          <SelectedTags
+            tags={tags}
+            onRemove={name => updateInput(toggleItem(tags, name), text)}
+          />
+        )}
         <TextInput
           aria-label={label}
           icon="magnify"
@@ -97,25 +123,6 @@ export function TagInput({
           hasError={Boolean(error)}
         />
       </FieldFrame>
-      {tags.length > 0 && (
-        <ChipGroup>
-          {tags.map(name => (
-            <Chip
-              key={name}
-              label={name}
-              trailingIcon="close"
-              isSelected
-              aria-label={t('tags.remove', { name })}
-              onPress={() =>
-                updateInput(
-                  tags.filter(tag => tag !== name),
-                  text,
-                )
-              }
-            />
-          ))}
-        </ChipGroup>
-      )}
       {suggestions.length > 0 && !(tags.length >= maxItems) && (
         <>
           <Text variant="caption" color="muted" className="mt-1">

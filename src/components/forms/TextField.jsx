@@ -6,9 +6,16 @@ import { getFieldError, validateText } from '../../utils/validation';
 import { TextInput } from '../controls/TextInput';
 import { FieldFrame } from './FieldFrame';
 
+const WRAPPING_PROPS = {
+  multiline: true,
+  submitBehavior: 'blurAndSubmit',
+  enterKeyHint: 'done',
+};
+
 /**
  * A text input bound to the form's `name`. `limits` comes from `LIMITS`, and a
- * `multiline` field shows a counter. Other props go to the TextInput.
+ * `multiline` field shows a counter. `isWrapping` is for a title: it wraps, but
+ * takes no line break. Other props go to the TextInput.
  */
 export function TextField({
   name,
@@ -16,6 +23,7 @@ export function TextField({
   hint,
   limits = {},
   isVerbatim,
+  isWrapping,
   ...props
 }) {
   const { t } = useTranslation();
@@ -28,7 +36,7 @@ export function TextField({
   const characterCount = countCharacters(cleanText(input.value));
   const error =
     characterCount > limits.maxLength ? meta.error : getFieldError(meta);
-  const hasCounter = props.multiline && limits.maxLength;
+  const hasCounter = (props.multiline || isWrapping) && limits.maxLength;
 
   return (
     <FieldFrame
@@ -48,6 +56,7 @@ export function TextField({
         onBlur={input.onBlur}
         hasError={Boolean(error)}
         style={props.multiline && styles.multiline}
+        {...(isWrapping && WRAPPING_PROPS)}
         {...props}
       />
     </FieldFrame>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { MAX_COMPACT_FONT_SCALE } from '../../constants/tokens';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
 
@@ -20,12 +21,22 @@ export function ScreenHeader({ title, subtitle, isModal, onBack, children }) {
       />
       <View className="flex-1">
         {Boolean(title) && (
-          <Text variant="heading" role="heading" numberOfLines={1}>
+          <Text
+            variant="heading"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {title}
           </Text>
         )}
         {Boolean(subtitle) && (
-          <Text variant="caption" color="muted" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}
@@ -37,11 +48,13 @@ export function ScreenHeader({ title, subtitle, isModal, onBack, children }) {
 
 /** The serif title of a tab. `children` are its trailing actions. */
 export function TabHeader({ title, children }) {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <View className="flex-row items-center pb-2 pl-5 pr-2.5 pt-3">
       <Text
-        variant={width < MIN_DISPLAY_TITLE_WIDTH ? 'title' : 'display'}
+        variant={
+          width / fontScale < MIN_DISPLAY_TITLE_WIDTH ? 'title' : 'display'
+        }
         className="flex-1"
       >
         {title}

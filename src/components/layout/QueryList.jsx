@@ -4,7 +4,11 @@ import { ActivityIndicator } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, GUTTER } from '../../constants/tokens';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { QueryFallback, RefreshNotice } from '../feedback/QueryState';
+import {
+  hasUsableData,
+  QueryFallback,
+  RefreshNotice,
+} from '../feedback/QueryState';
 
 const FLOATING_BUTTON_CLEARANCE = 88;
 
@@ -23,6 +27,7 @@ export function QueryList({
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh ?? query.refetch);
+  const hasData = hasUsableData(query);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching && !query.isError) {
@@ -34,15 +39,11 @@ export function QueryList({
     <View className="flex-1">
       <RefreshNotice query={query} />
       <FlatList
-        data={query.data}
+        data={hasData ? query.data : undefined}
         keyExtractor={item => item.id}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          query.data ? (
-            empty
-          ) : (
-            <QueryFallback query={query} skeleton={skeleton} />
-          )
+          hasData ? empty : <QueryFallback query={query} skeleton={skeleton} />
         }
         ListFooterComponent={
           query.isFetchingNextPage ? (

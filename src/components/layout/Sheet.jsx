@@ -1,16 +1,25 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, GUTTER } from '../../constants/tokens';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { Text } from '../display/Text';
+import { CoverableView, useSheetRegistration } from './SheetStack';
 
 const ENTRY_OFFSET = 320;
 const DISMISS_DISTANCE = 80;
+const FIELD_LABEL_HEIGHT = 28;
 
 /** Slides the sheet in, and lets a downward drag on its handle call `onClose`. */
 function useSheetMotion(onClose) {
@@ -44,6 +53,30 @@ function useSheetMotion(onClose) {
   return { offset, dragGesture };
 }
 
+/** The keyboard shrinks this view, and iOS does not then scroll to the focused input. */
+function SheetBody({ isKeyboardOpen, children }) {
+  const scrollRef = useRef();
+
+  function scrollToFocusedInput() {
+    const scrollView = scrollRef.current;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      scrollView.getInnerViewRef(),
+      (_x, y) => scrollView.scrollTo({ y: y - FIELD_LABEL_HEIGHT }),
+    );
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      onLayout={() => isKeyboardOpen && scrollToFocusedInput()}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 /**
  * A bottom sheet, open while it is mounted. Its content renders in a portal,
  * outside the screen's contexts: put a Form inside the sheet, not around it.
@@ -52,59 +85,65 @@ function useSheetMotion(onClose) {
 export function Sheet({ title, subtitle, action, footer, onClose, children }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(state =>
-    state.isVisible ? state.height : 0,
-  );
+  const keyboardHeight = useKeyboardHeight();
+  // The heading is shortened, so that a small phone still has room for the focused input.
+  const isKeyboardOpen = keyboardHeight > 0;
+  const { isCovered } = useSheetRegistration();
   const { offset, dragGesture } = useSheetMotion(onClose);
 
-  useEffect(() => Keyboard.dismiss, []);
+  // A layout effect runs before the portal's content mounts, so `autoFocus` there still works.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return Keyboard.dismiss;
+  }, []);
 
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t('actions.close')}
-        style={styles.modal}
-        contentContainerStyle={styles.container}
-      >
-        <Animated.View
-          style={[styles.panel, { transform: [{ translateY: offset }] }]}
+      <CoverableView isCovered={isCovered}>
+        <Modal
+          visible
+          onDismiss={onClose}
+          overlayAccessibilityLabel={t('actions.close')}
+          style={styles.modal}
+          contentContainerStyle={styles.container}
         >
-          <View
-            role="dialog"
-            aria-label={title ?? t('actions.more')}
-            className="shrink rounded-t-sheet bg-surface"
-            style={{ paddingBottom: Math.max(bottom, keyboardHeight) + GAP }}
+          <Animated.View
+            style={[styles.panel, { transform: [{ translateY: offset }] }]}
           >
-            <GestureDetector gesture={dragGesture}>
-              <View collapsable={false} className="px-5 pb-3 pt-2.5">
-                <View className="h-1 w-9 self-center rounded-full bg-border" />
-                {Boolean(title) && (
-                  <View className="mt-3 flex-row items-center gap-3">
-                    <Text variant="title" numberOfLines={2} className="flex-1">
-                      {title}
-                    </Text>
-                    <View className="-my-1.5 -mr-2">{action}</View>
-                  </View>
-                )}
-                {Boolean(subtitle) && (
-                  <Text variant="caption" color="muted" numberOfLines={2}>
-                    {subtitle}
-                  </Text>
-                )}
-              </View>
-            </GestureDetector>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
+            <View
+              role="dialog"
+              aria-label={title ?? t('actions.more')}
+              className="shrink rounded-t-sheet bg-surface"
+              style={{ paddingBottom: Math.max(bottom, keyboardHeight) + GAP }}
             >
-              {children}
-            </ScrollView>
-            {footer && <View className="gap-2 px-5 pt-3">{footer}</View>}
-          </View>
-        </Animated.View>
-      </Modal>
+              <GestureDetector gesture={dragGesture}>
+                <View collapsable={false} className="px-5 pb-3 pt-2.5">
+                  <View className="h-1 w-9 self-center rounded-full bg-border" />
+                  {Boolean(title) && (
+                    <View className="mt-3 flex-row items-center gap-3">
+                      <Text
+                        variant="title"
+                        numberOfLines={isKeyboardOpen ? 1 : 2}
+                        className="flex-1"
+                      >
+                        {title}
+                      </Text>
+                      <View className="-my-1.5 -mr-2">{action}</View>
+                    </View>
+                  )}
+                  {Boolean(subtitle) && !isKeyboardOpen && (
+                    <Text variant="caption" color="muted" numberOfLines={2}>
+                      {subtitle}
+                    </Text>
+                  )}
+                </View>
+              </GestureDetector>
+              <SheetBody isKeyboardOpen={isKeyboardOpen}>{children}</SheetBody>
+              {footer && <View className="gap-2 px-5 pt-3">{footer}</View>}
+            </View>
+          </Animated.View>
+        </Modal>
+      </CoverableView>
     </Portal>
   );
 }

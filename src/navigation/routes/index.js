@@ -13,7 +13,8 @@ import { WORKSPACE_ROUTES } from './workspace';
 /**
  * Every signed-in screen, as `{name, component, path, options, tabIcons}`.
  * `path` is the deep link. A route with `tabIcons` (`{active, inactive}`) is a
- * tab, and the tabs appear in this order.
+ * tab, and the tabs appear in this order. `options` must not set a modal
+ * `presentation`: on iOS it would cover every sheet, dialog and toast.
  */
 const ROUTES = [
   ...DISCOVER_ROUTES,

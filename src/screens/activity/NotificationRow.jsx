@@ -5,7 +5,7 @@ import { useMarkNotificationRead } from '../../api/notifications';
 import { Avatar } from '../../components/display/Avatar';
 import { IconTile } from '../../components/display/IconTile';
 import { Text } from '../../components/display/Text';
-import { getFirstName } from '../../utils/text';
+import { getShortName } from '../../utils/text';
 import { formatActivityTime } from './activityDates';
 import { getTextContext, NOTIFICATION_KINDS } from './notificationKinds';
 
@@ -17,9 +17,7 @@ function Value({ text, variant }) {
 function NotificationText({ notification }) {
   const { t } = useTranslation('activity');
   const { kind, actor, subjectTitle, detail } = notification;
-  const name =
-    actor &&
-    (actor.isDeleted ? actor.displayName : getFirstName(actor.displayName));
+  const name = actor && getShortName(actor);
   return (
     <Text>
       <Trans

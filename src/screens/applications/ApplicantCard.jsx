@@ -9,7 +9,7 @@ import { Text } from '../../components/display/Text';
 import { Card } from '../../components/layout/Card';
 import { useToastedRequest } from '../../hooks/useToastedRequest';
 import { formatTimeAgo } from '../../utils/dates';
-import { getFirstName } from '../../utils/text';
+import { getShortName } from '../../utils/text';
 import { ApplicantSkills, TrackRecordLine } from './ApplicantEvidence';
 import { ButtonPair } from './ApplicationParts';
 import { isRoleFull } from './seats';
@@ -22,7 +22,7 @@ function AcceptButton({ application }) {
   const { applicant, role, collaborationId } = application;
 
   function handlePress() {
-    const name = getFirstName(applicant.displayName);
+    const name = getShortName(applicant);
     awaitWithToast(
       accept.mutateAsync(),
       t('applicants.accepted', { name, role: role.name }),

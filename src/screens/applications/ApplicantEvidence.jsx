@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Tag, TagRow } from '../../components/display/Tag';
 import { Text } from '../../components/display/Text';
+import { joinFacts } from '../../utils/facts';
 
 const MIN_SKILL_TAG_COUNT = 2;
 
@@ -42,15 +43,15 @@ export function TrackRecordLine({ trackRecord }) {
   const { completedCount, endorsementCount, acceptedAnswerCount } = trackRecord;
   const formatCount = (key, count) =>
     count > 0 && t(`trackRecord.${key}`, { count });
-  const facts = [
+  const facts = joinFacts(
     completedCount === 0 && t('trackRecord.newMember'),
     formatCount('completed', completedCount),
     formatCount('endorsements', endorsementCount),
     formatCount('acceptedAnswers', acceptedAnswerCount),
-  ].filter(Boolean);
+  );
   return (
     <Text variant="caption" color="muted">
-      {facts.join(' · ') || t('trackRecord.private')}
+      {facts || t('trackRecord.private')}
     </Text>
   );
 }

@@ -10,7 +10,7 @@ import { TrustBadge } from '../../components/display/TrustBadge';
 import { useToast } from '../../components/feedback/ToastProvider';
 import { LIMITS } from '../../constants/api';
 import { useDraft } from '../../hooks/useDraft';
-import { getFirstName } from '../../utils/text';
+import { getShortName } from '../../utils/text';
 import { MessageSheet } from './MessageSheet';
 
 function ProfileNote({ ownerName }) {
@@ -50,7 +50,7 @@ function PitchSheet({ collaboration, role, draft, saveDraft, onClose }) {
   const showToast = useToast();
   const apply = useApply(role.id);
   const allowanceText = useAllowanceText();
-  const ownerName = getFirstName(collaboration.owner.displayName);
+  const ownerName = getShortName(collaboration.owner);
   const isLimitReached = apply.error?.code === 'plan_limit_reached';
 
   useEffect(() => {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Form } from 'react-final-form';
 import { Button } from '../../components/controls/Button';
 import { Text } from '../../components/display/Text';
-import { Notice } from '../../components/feedback/Notice';
+import { ErrorNotice } from '../../components/feedback/Notice';
 import { TextField } from '../../components/forms/TextField';
 import { Sheet } from '../../components/layout/Sheet';
 import { withFormErrors } from '../../utils/validation';
@@ -41,13 +41,7 @@ export function MessageSheet({
       onClose={() => onClose(form.getState().values[field.name])}
       footer={
         <>
-          {error && !error.fields && (
-            <Notice
-              tone="error"
-              icon="alert-circle-outline"
-              message={error.message}
-            />
-          )}
+          {error && !error.fields && <ErrorNotice message={error.message} />}
           <Button
             isBusy={mutation.isPending}
             onPress={form.submit}

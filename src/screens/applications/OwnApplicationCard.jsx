@@ -6,7 +6,7 @@ import { Tag, TagRow } from '../../components/display/Tag';
 import { Text } from '../../components/display/Text';
 import { Card } from '../../components/layout/Card';
 import { formatTimeAgo } from '../../utils/dates';
-import { getFirstName } from '../../utils/text';
+import { getShortName } from '../../utils/text';
 import {
   ApplicationStatusTag,
   DeclineNote,
@@ -22,9 +22,6 @@ export function OwnApplicationCard({ application }) {
   const { collaboration, role, owner, status, declineNote } = application;
   const isPending = status === 'pending';
   const isWaitingForSeat = isPending && isRoleFull(role);
-  const ownerName = owner.isDeleted
-    ? owner.displayName
-    : getFirstName(owner.displayName);
   return (
     <Card>
       <RoleLink
@@ -43,7 +40,7 @@ export function OwnApplicationCard({ application }) {
       )}
       {Boolean(declineNote) && (
         <DeclineNote
-          label={t('applied.noteFrom', { name: ownerName })}
+          label={t('applied.noteFrom', { name: getShortName(owner) })}
           note={declineNote}
         />
       )}

@@ -8,7 +8,7 @@ import { Tag, TagRow } from '../../components/display/Tag';
 import { Text } from '../../components/display/Text';
 import { TrustBadge } from '../../components/display/TrustBadge';
 import { useToastedRequest } from '../../hooks/useToastedRequest';
-import { getFirstName } from '../../utils/text';
+import { getShortName } from '../../utils/text';
 
 function InviteButton({ member, role }) {
   const { t } = useTranslation('applications');
@@ -30,7 +30,7 @@ function InviteButton({ member, role }) {
       onPress={() =>
         awaitWithToast(
           invite.mutateAsync(),
-          t('suggested.done', { name: getFirstName(member.displayName) }),
+          t('suggested.done', { name: getShortName(member) }),
         )
       }
     />

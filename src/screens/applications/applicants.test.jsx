@@ -155,7 +155,7 @@ test('"Decline the rest" answers everyone who waits for a full role', async () =
   await pressButton(user, 'Decline the rest');
   await pressButton(user, 'Decline 1 application');
 
-  expect(await screen.findByText('Every seat is filled')).toBeOnTheScreen();
+  expect(await screen.findByText('This role is filled')).toBeOnTheScreen();
 });
 
 test('a role with an open seat does not offer "Decline the rest"', async () => {

@@ -38,6 +38,12 @@ describe('Apply', () => {
     expect(await screen.findByText('Pending')).toBeOnTheScreen();
   });
 
+  test('screen readers cannot reach the screen behind the sheet', async () => {
+    await openApplySheet();
+
+    expect(screen.queryByRole('button', { name: 'No thanks' })).toBeNull();
+  });
+
   test('the counter counts an emoji as one character', async () => {
     const { user } = await openApplySheet();
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '../../components/display/Icon';
 import { Text } from '../../components/display/Text';
 import { formatDate } from '../../utils/dates';
-import { joinFacts } from './descriptions';
+import { joinFacts } from '../../utils/facts';
 
 export function MilestoneLine({ milestone: { title, dueDate, done } }) {
   const { t } = useTranslation('collaborations');

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LinkedText } from '../../components/display/LinkedText';
+import { NotFoundState } from '../../components/feedback/QueryState';
 import {
   PageTitle,
   ScreenHeader,
@@ -8,25 +9,32 @@ import {
 } from '../../components/layout/Headers';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
 
-/** `route.params.page` is a top-level key of locales/en/legal.json. */
-export function LegalScreen({ route }) {
+const PAGES = ['terms', 'privacy', 'guidelines', 'credits'];
+
+function LegalPage({ page }) {
   const { t } = useTranslation('legal');
-  const {
-    title,
-    description,
-    sections = [],
-  } = t(route.params.page, { returnObjects: true });
+  const { title, description, sections } = t(page, { returnObjects: true });
+  return (
+    <>
+      <PageTitle title={title} description={description} />
+      {sections.map(section => (
+        <View key={section.heading}>
+          <SectionHeader title={section.heading} />
+          <LinkedText text={section.text} />
+        </View>
+      ))}
+    </>
+  );
+}
+
+export function LegalScreen({ route }) {
+  const { page } = route.params;
   return (
     <Screen>
       <ScreenHeader />
-      <ScreenBody gap={16}>
-        <PageTitle title={title} description={description} />
-        {sections.map(section => (
-          <View key={section.heading}>
-            <SectionHeader title={section.heading} />
-            <LinkedText text={section.text} />
-          </View>
-        ))}
+      {/* Focusable, so that a hardware keyboard can scroll a page without links. */}
+      <ScreenBody gap={16} tabIndex={0}>
+        {PAGES.includes(page) ? <LegalPage page={page} /> : <NotFoundState />}
       </ScreenBody>
     </Screen>
   );

@@ -4,7 +4,7 @@ import { Button } from '../../../components/controls/Button';
 import { Text } from '../../../components/display/Text';
 import { Notice } from '../../../components/feedback/Notice';
 import { formatTimeAgo } from '../../../utils/dates';
-import { getFirstName } from '../../../utils/text';
+import { getShortName } from '../../../utils/text';
 import { useWithdrawApplication } from '../../applications/useWithdrawApplication';
 
 function PendingApplication({ application, isRecruiting }) {
@@ -30,7 +30,7 @@ function PendingApplication({ application, isRecruiting }) {
 export function ApplicationStatus({ role, owner, isRecruiting }) {
   const { t } = useTranslation('collaborations');
   const { application, isInvited } = role;
-  const name = getFirstName(owner.displayName);
+  const name = getShortName(owner);
 
   if (application?.status === 'pending') {
     return (

@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 import { useCollaboration } from '../../../api/collaborations';
 import { LinkedText } from '../../../components/display/LinkedText';
-import { QueryState } from '../../../components/feedback/QueryState';
+import {
+  hasUsableData,
+  QueryState,
+} from '../../../components/feedback/QueryState';
 import { ScreenHeader } from '../../../components/layout/Headers';
 import { Screen, ScreenBody } from '../../../components/layout/Screen';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
@@ -69,11 +72,10 @@ function DetailContent({ collaboration, onRefresh }) {
 
 export function CollaborationDetailScreen({ route }) {
   const query = useCollaboration(route.params.collaborationId);
-  const isAvailable = query.data && query.error?.status !== 404;
   return (
     <Screen>
       <ScreenHeader>
-        {isAvailable && <DetailActions collaboration={query.data} />}
+        {hasUsableData(query) && <DetailActions collaboration={query.data} />}
       </ScreenHeader>
       <QueryState query={query}>
         {collaboration => (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { useToast } from '../../../components/feedback/ToastProvider';
 import { ScreenFooter } from '../../../components/layout/Screen';
-import { joinFacts } from '../descriptions';
+import { joinFacts } from '../../../utils/facts';
 import { listMissingFields } from '../form/formValidation';
 import { isOwner, isVisitor } from '../permissions';
 import { usePublish } from '../usePublish';

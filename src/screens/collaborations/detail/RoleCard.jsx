@@ -8,8 +8,10 @@ import { SkillTags } from '../../../components/display/SkillTags';
 import { Tag } from '../../../components/display/Tag';
 import { Text } from '../../../components/display/Text';
 import { Card } from '../../../components/layout/Card';
+import { joinFacts } from '../../../utils/facts';
 import { ApplySheet } from '../../applications/ApplySheet';
-import { describeHours, joinFacts } from '../descriptions';
+import { isRoleFull } from '../../applications/seats';
+import { describeHours } from '../descriptions';
 import { canManage, isActive, isVisitor } from '../permissions';
 import { ApplicationStatus } from './ApplicationStatus';
 
@@ -29,7 +31,7 @@ function RoleAction({ collaboration, role, onApply }) {
   const { t } = useTranslation('collaborations');
   const navigation = useNavigation();
   const { id: viewerId } = useCurrentMember();
-  const isFull = role.filled >= role.seats;
+  const isFull = isRoleFull(role);
   const isOwnRole = collaboration.team.some(
     ({ member, roleId }) => member.id === viewerId && roleId === role.id,
   );
@@ -85,7 +87,7 @@ export function RoleCard({ collaboration, role }) {
   const { skills: viewerSkills } = useCurrentMember();
   const [isApplying, setIsApplying] = useState(false);
   const { name, seats, filled, skills, hoursPerWeek } = role;
-  const isRecruiting = filled < seats && isActive(collaboration);
+  const isRecruiting = !isRoleFull(role) && isActive(collaboration);
   const isCandidate = isVisitor(collaboration) && isRecruiting;
   const seatText = isRecruiting
     ? t('seats.open', { open: seats - filled, count: seats })

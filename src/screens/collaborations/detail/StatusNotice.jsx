@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/feedback/Notice';
 import { formatDate } from '../../../utils/dates';
+import { isRoleFull } from '../../applications/seats';
 import { listMissingFields } from '../form/formValidation';
 import { isVisitor } from '../permissions';
 
@@ -25,7 +26,7 @@ function getNoticeKind(collaboration) {
   if (status === 'completed' || status === 'cancelled') {
     return status;
   }
-  const openRoles = roles.filter(role => role.filled < role.seats);
+  const openRoles = roles.filter(role => !isRoleFull(role));
   if (!isVisitor(collaboration) || openRoles.length === 0) {
     return null;
   }

@@ -5,6 +5,7 @@ import { IconTile } from '../../../components/display/IconTile';
 import { Text } from '../../../components/display/Text';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { Card } from '../../../components/layout/Card';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { getFieldError } from '../../../utils/validation';
 
 function ChoiceCard({ option, isCompact, isSelected, onPress }) {
@@ -47,18 +48,20 @@ function ChoiceCard({ option, isCompact, isSelected, onPress }) {
 /** Radio cards bound to the form's `name`. `isCompact` shows a labelled two-column grid. */
 export function ChoiceField({ name, label, options, isCompact }) {
   const { input, meta } = useField(name);
+  const isLargeText = useIsLargeText();
+  const isGrid = isCompact && !isLargeText;
   return (
     <FieldFrame label={isCompact && label} error={getFieldError(meta)}>
       <View
         role="radiogroup"
         aria-label={label}
-        className={isCompact ? 'flex-row flex-wrap gap-2' : 'gap-2'}
+        className={isGrid ? 'flex-row flex-wrap gap-2' : 'gap-2'}
       >
         {options.map(option => (
           <ChoiceCard
             key={option.value}
             option={option}
-            isCompact={isCompact}
+            isCompact={isGrid}
             isSelected={option.value === input.value}
             onPress={() => input.onChange(option.value)}
           />

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useCollaboration } from '../../../api/collaborations';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryFallback } from '../../../components/feedback/QueryState';
 import { ScreenHeader } from '../../../components/layout/Headers';
-import { Screen } from '../../../components/layout/Screen';
+import { Screen, ScreenBody } from '../../../components/layout/Screen';
 import { canEdit } from '../permissions';
 import { CollaborationEditor } from './CollaborationEditor';
 import { useUnsavedWork } from './useUnsavedWork';
@@ -38,7 +37,7 @@ export function CollaborationFormScreen({ route }) {
   return (
     <Screen>
       <ScreenHeader isModal />
-      <View className="flex-1 overflow-hidden px-5 pt-1">
+      <ScreenBody>
         {isRefused ? (
           <EmptyState
             icon="lock-outline"
@@ -49,7 +48,7 @@ export function CollaborationFormScreen({ route }) {
         ) : (
           <QueryFallback query={query} />
         )}
-      </View>
+      </ScreenBody>
     </Screen>
   );
 }

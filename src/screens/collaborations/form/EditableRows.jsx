@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { Icon } from '../../../components/display/Icon';
 import { useConfirm } from '../../../components/feedback/ConfirmProvider';
-import { Notice } from '../../../components/feedback/Notice';
+import { ErrorNotice } from '../../../components/feedback/Notice';
 import { Card } from '../../../components/layout/Card';
 import { LIMITS } from '../../../constants/api';
 import { getFieldError } from '../../../utils/validation';
@@ -69,9 +69,7 @@ export function EditableRows({
 
   return (
     <View className="gap-3">
-      {typeof error === 'string' && (
-        <Notice tone="error" icon="alert-circle-outline" message={error} />
-      )}
+      {typeof error === 'string' && <ErrorNotice message={error} />}
       {rows.length === 0 && empty}
       {rows.map((row, index) =>
         expandedIds.includes(row.id) ? (

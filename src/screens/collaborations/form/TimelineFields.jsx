@@ -5,6 +5,7 @@ import { Text } from '../../../components/display/Text';
 import { DateField } from '../../../components/forms/DateField';
 import { SectionHeader } from '../../../components/layout/Headers';
 import { appendTags } from '../../../utils/tags';
+import { isRoleFull } from '../../applications/seats';
 import { CollaborationCard } from '../../discover/CollaborationCard';
 import { MilestoneFields } from './MilestoneFields';
 import { useFormValues } from './useFormValues';
@@ -12,7 +13,7 @@ import { useFormValues } from './useFormValues';
 function CardPreview({ values }) {
   const { t } = useTranslation('collaborations');
   const owner = useCurrentMember();
-  const openRoles = values.roles.filter(role => role.filled < role.seats);
+  const openRoles = values.roles.filter(role => !isRoleFull(role));
   const collaboration = {
     ...values,
     owner,

@@ -2,7 +2,6 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { ActionSheet } from '../../../components/controls/OverflowMenu';
 import { useFormValues } from './useFormValues';
 import { buildUnsavedWork, useUnsavedWork } from './useUnsavedWork';
@@ -26,7 +25,6 @@ export function UnsavedWorkGuard({ saved }) {
       navigation.dispatch(data.action);
       return;
     }
-    Keyboard.dismiss();
     setLeaveAction(data.action);
   });
 

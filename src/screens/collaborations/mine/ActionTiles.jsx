@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../../components/display/Icon';
 import { Text } from '../../../components/display/Text';
-import { joinFacts } from '../descriptions';
+import { MAX_COMPACT_FONT_SCALE } from '../../../constants/tokens';
+import { joinFacts } from '../../../utils/facts';
 
 function ActionTile({ screen, icon, label, className }) {
   const navigation = useNavigation();
@@ -14,7 +15,12 @@ function ActionTile({ screen, icon, label, className }) {
       className={`flex-1 items-center gap-1 rounded-card px-1 py-3 active:opacity-70 ${className}`}
     >
       <Icon name={icon} size={22} color="onPrimary" />
-      <Text variant="label" color="onPrimary" className="text-center">
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        color="onPrimary"
+        className="text-center"
+      >
         {label}
       </Text>
     </Pressable>

@@ -10,7 +10,7 @@ import { Text } from '../../../components/display/Text';
 import { Card } from '../../../components/layout/Card';
 import { TYPE_STYLES } from '../../../constants/collaborations';
 import { formatDate, formatTimeAgo } from '../../../utils/dates';
-import { joinFacts } from '../descriptions';
+import { joinFacts } from '../../../utils/facts';
 import { isActive } from '../permissions';
 import { StatusTag } from '../StatusTag';
 

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useRefreshMyCollaborations } from '../../../api/collaborations';
+import {
+  useMyCollaborations,
+  useRefreshMyCollaborations,
+} from '../../../api/collaborations';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryList } from '../../../components/layout/QueryList';
 import { MyCollaborationCard } from './MyCollaborationCard';
@@ -14,9 +17,10 @@ function renderCard({ item }) {
   return <MyCollaborationCard collaboration={item} />;
 }
 
-export function MyCollaborationList({ relation, query, header }) {
+export function MyCollaborationList({ relation, header }) {
   const { t } = useTranslation('collaborations');
   const navigation = useNavigation();
+  const query = useMyCollaborations(relation);
   const refreshCollaborations = useRefreshMyCollaborations();
   const { icon, screen } = EMPTY_STATES[relation];
   return (

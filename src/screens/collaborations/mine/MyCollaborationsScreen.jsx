@@ -2,10 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useOwnApplications } from '../../../api/applications';
 import {
   useMyCollaborationCounts,
-  useMyCollaborations,
   useRefreshMyCollaborations,
 } from '../../../api/collaborations';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
@@ -21,12 +19,12 @@ const COUNT_NAME_BY_SEGMENT = {
   joined: 'joined',
   applied: 'pendingApplications',
 };
+const SEGMENTS = Object.keys(COUNT_NAME_BY_SEGMENT);
 
 /** A member who owns nothing starts on the segment that has something to show. */
 function getDefaultSegment(counts) {
-  const segments = Object.keys(COUNT_NAME_BY_SEGMENT);
   return (
-    segments.find(segment => counts?.[COUNT_NAME_BY_SEGMENT[segment]] > 0) ??
+    SEGMENTS.find(segment => counts?.[COUNT_NAME_BY_SEGMENT[segment]] > 0) ??
     'owned'
   );
 }
@@ -34,14 +32,8 @@ function getDefaultSegment(counts) {
 export function MyCollaborationsScreen({ navigation, route }) {
   const { t } = useTranslation('collaborations');
   const { data: counts } = useMyCollaborationCounts();
-  // Every segment loads with the tab, so that each has an offline copy.
-  const queries = {
-    owned: useMyCollaborations('owned'),
-    joined: useMyCollaborations('joined'),
-    applied: useOwnApplications(),
-  };
   const requestedSegment = route.params?.segment;
-  const segment = Object.keys(queries).includes(requestedSegment)
+  const segment = SEGMENTS.includes(requestedSegment)
     ? requestedSegment
     : getDefaultSegment(counts);
   const refreshCollaborations = useRefreshMyCollaborations();
@@ -81,11 +73,7 @@ export function MyCollaborationsScreen({ navigation, route }) {
       {segment === 'applied' ? (
         <AppliedList header={header} />
       ) : (
-        <MyCollaborationList
-          relation={segment}
-          query={queries[segment]}
-          header={header}
-        />
+        <MyCollaborationList relation={segment} header={header} />
       )}
     </Screen>
   );

@@ -85,12 +85,16 @@ test('Continue opens a draft in the form', async () => {
   expect(await screen.findByText('Edit draft')).toBeOnTheScreen();
 });
 
-test('Joined opens offline although only Owned was viewed', async () => {
-  const { server } = await renderTab({
-    owned: [buildMyCollaboration()],
-    joined: [HEAT_STUDY],
+test('Joined opens offline although the tab was never opened', async () => {
+  const { server } = await renderApp({
+    state: {
+      myCollaborations: {
+        owned: [buildMyCollaboration()],
+        joined: [HEAT_STUDY],
+      },
+    },
   });
-  await screen.findByText('Joined 1');
+  await screen.findByRole('heading', { name: 'Discover' });
 
   await closeApp();
   const { user } = await renderApp({ server, path: PATH, isOnline: false });
