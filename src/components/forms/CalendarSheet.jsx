@@ -2,6 +2,7 @@ import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
+import { MAX_COMPACT_FONT_SCALE } from '../../constants/tokens';
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
@@ -24,7 +25,11 @@ function MonthHeader({ month, addMonth }) {
           label={t('date.previousMonth')}
           onPress={() => addMonth(-1)}
         />
-        <Text variant="heading" aria-live="polite">
+        <Text
+          variant="heading"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          aria-live="polite"
+        >
           {month.toString('MMMM yyyy')}
         </Text>
         <IconButton
@@ -38,6 +43,7 @@ function MonthHeader({ month, addMonth }) {
           <Text
             key={weekday}
             variant="tag"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             color="muted"
             className="flex-1 text-center"
           >
@@ -67,7 +73,7 @@ function Day({ date, state, marking, onPress }) {
       <Text
         variant="bodyMedium"
         color={isSelected ? 'onPrimary' : unselectedColor}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {date.day}
       </Text>
