@@ -8,7 +8,7 @@ from teamwright.stores import Store, SubscriptionState
 
 
 class Subscription(Base):
-    """A store's last answer about one subscription. `Member.plan` is derived from these rows."""
+    """A store's last report of one subscription. `Member.plan` is derived from these rows."""
 
     __tablename__ = "subscriptions"
     __table_args__ = (UniqueConstraint("store", "external_id"),)

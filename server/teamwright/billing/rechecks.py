@@ -9,7 +9,7 @@ from teamwright.billing.models import Subscription
 from teamwright.billing.products import PRODUCTS
 from teamwright.billing.schedule import RENEWAL_WINDOW, RETRY_INTERVAL, compute_next_check
 from teamwright.billing.subscriptions import (
-    find_owner_id,
+    find_buyer_id,
     lock_subscriptions,
     save_subscription,
     update_plans,
@@ -46,22 +46,20 @@ async def claim_due_subscription(context: AppContext) -> Subscription | None:
     return subscription
 
 
-async def apply_answer(
+async def apply_store_response(
     db: Transaction,
     stored: Subscription,
     reported: StoreSubscription | None,
     requested_at: datetime,
 ) -> None:
-    if reported is None or reported.product_id not in PRODUCTS:
-        stored.state = SubscriptionState.INACTIVE
-        stored.next_check_at = compute_next_check(stored, get_current_time())
-    elif owner_id := await find_owner_id(db, reported, stored):
+    if reported and reported.product_id in PRODUCTS:
+        owner_id = await find_buyer_id(db, reported) or stored.member_id
         await save_subscription(
             db, stored.store, reported, owner_id=owner_id, requested_at=requested_at
         )
         return
-    else:
-        await db.delete(stored)
+    stored.state = SubscriptionState.INACTIVE
+    stored.next_check_at = compute_next_check(stored, get_current_time())
     await update_plans(db, [stored.member_id])
 
 
@@ -77,7 +75,9 @@ async def recheck_subscription(context: AppContext, claimed: Subscription) -> No
         return
     async with open_transaction(context) as db:
         await lock_subscriptions(db)
-        await apply_answer(db, await db.get_one(Subscription, claimed.id), reported, requested_at)
+        # Deleting the account during the store's request also deletes this row.
+        if stored := await db.get(Subscription, claimed.id):
+            await apply_store_response(db, stored, reported, requested_at)
 
 
 async def recheck_due_subscriptions(context: AppContext) -> None:

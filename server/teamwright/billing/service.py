@@ -12,9 +12,10 @@ from teamwright.billing.schemas import (
     SubscriptionDetail,
 )
 from teamwright.billing.subscriptions import (
+    find_buyer_id,
     find_current_subscription,
-    find_owner_id,
     find_subscription,
+    is_member_deleted,
     lock_subscriptions,
     save_subscription,
 )
@@ -29,7 +30,8 @@ from teamwright.errors import (
 from teamwright.lifecycle.publishing import count_active_collaborations
 from teamwright.members.models import Member, Plan
 from teamwright.members.plans import PLAN_LIMITS, get_effective_plan
-from teamwright.rate_limits.service import RateLimit, consume_rate_limit
+from teamwright.members.sessions import InvalidSessionError
+from teamwright.rate_limits.service import RateLimit, record_attempt
 from teamwright.stores import (
     InvalidReceiptError,
     StoreSubscription,
@@ -39,7 +41,7 @@ from teamwright.stores import (
 
 logger = structlog.get_logger()
 
-RECEIPT_LIMIT = RateLimit("receipts", max_requests=30, window=timedelta(minutes=15))
+RECEIPTS_PER_MEMBER = RateLimit("receipts", max_requests=30, window=timedelta(minutes=15))
 
 
 async def verify_with_store(db: Transaction, body: ReceiptSubmission) -> StoreSubscription:
@@ -63,15 +65,16 @@ async def verify_with_store(db: Transaction, body: ReceiptSubmission) -> StoreSu
 
 
 async def redeem_receipt(db: Transaction, member: Member, body: ReceiptSubmission) -> None:
-    await consume_rate_limit(db, RECEIPT_LIMIT, member.id)
-    # This counts refused receipts too, and frees the connection while the store answers.
-    await db.commit()
+    await record_attempt(db, RECEIPTS_PER_MEMBER, member.id)
     requested_at = get_current_time()
     reported = await verify_with_store(db, body)
 
     await lock_subscriptions(db)
+    if await is_member_deleted(db, member.id):
+        raise InvalidSessionError
     stored = await find_subscription(db, body.store, reported.external_id)
-    if await find_owner_id(db, reported, stored) not in (None, member.id):
+    owner_id = await find_buyer_id(db, reported) or (stored.member_id if stored else member.id)
+    if owner_id != member.id:
         raise ForbiddenError(
             "subscription_of_another_member",
             "This store account's subscription belongs to another Teamwright account. "

@@ -47,24 +47,16 @@ async def is_member_deleted(db: Transaction, member_id: UUID) -> bool:
     return await db.scalar(select(Member.deleted_at).filter_by(id=member_id)) is not None
 
 
-async def find_owner_id(
-    db: Transaction, reported: StoreSubscription, stored: Subscription | None
-) -> UUID | None:
-    """Return the buyer that the store names, or else the member who first sent the receipt.
+async def find_buyer_id(db: Transaction, reported: StoreSubscription) -> UUID | None:
+    """Return the member that the store names, unless that account was deleted.
 
-    A deleted account owns nothing: the store keeps billing, so its holder may restore elsewhere.
+    The store keeps billing after a deletion, so the payer may restore the plan on a new account.
     """
-    for member_id in (parse_account_token(reported.account_token), stored and stored.member_id):
-        if member_id and not await is_member_deleted(db, member_id):
-            return member_id
-    return None
-
-
-def parse_account_token(account_token: str | None) -> UUID | None:
     try:
-        return UUID(account_token or "")
+        buyer_id = UUID(reported.account_token or "")
     except ValueError:
         return None
+    return None if await is_member_deleted(db, buyer_id) else buyer_id
 
 
 async def update_plans(db: Transaction, member_ids: Iterable[UUID]) -> None:

@@ -4,8 +4,14 @@ import asyncio
 
 import pytest
 
-from teamwright.billing.service import RECEIPT_LIMIT
-from tests.support.billing import fetch_plan, fetch_plan_expiry, fetch_subscription, mark_deleted
+from teamwright.billing.service import RECEIPTS_PER_MEMBER
+from tests.support.billing import (
+    delete_account_during_requests,
+    fetch_plan,
+    fetch_plan_expiry,
+    fetch_subscription,
+    list_subscriptions,
+)
 from tests.support.stores import Purchase
 
 
@@ -123,16 +129,22 @@ async def test_subscription_moves_to_the_member_that_the_store_now_names(
     assert (await fetch_plan(member), await fetch_plan(new_buyer)) == ("free", "creators")
 
 
-async def test_subscription_of_a_deleted_account_can_be_restored(
-    context, store, member, create_member
-):
+async def test_subscription_of_a_deleted_account_can_be_restored(store, member, create_member):
     former_member = await create_member()
     purchase = await store.buy_product(former_member)
-    await mark_deleted(context, former_member)
+    await former_member.client.delete("/members/me")
 
     await store.submit_purchase(member, purchase)
 
     assert await fetch_plan(member) == "creators"
+
+
+async def test_account_deleted_during_verification_gets_no_subscription(context, app_store, member):
+    delete_account_during_requests(app_store, member)
+
+    await app_store.submit_purchase(member, app_store.add_purchase(member))
+
+    assert await list_subscriptions(context) == []
 
 
 @pytest.mark.parametrize("status", [401, 429, 500, 503])
@@ -162,7 +174,7 @@ async def test_store_timeout_is_reported_as_temporary(store, store_client, membe
 
 
 async def test_refused_receipts_count_toward_the_rate_limit(google_play, member):
-    for _ in range(RECEIPT_LIMIT.max_requests):
+    for _ in range(RECEIPTS_PER_MEMBER.max_requests):
         await google_play.submit_receipt(member, "unknown")
 
     response = await google_play.submit_receipt(member, "unknown")

@@ -1,10 +1,9 @@
 from datetime import datetime
 
-from sqlalchemy import update
+from sqlalchemy import select
 
-from teamwright.context import open_transaction
-from teamwright.database import get_current_time
-from teamwright.members.models import Member
+from teamwright.billing.models import Subscription
+from tests.support.database import execute_statement
 
 
 async def fetch_plan(member):
@@ -19,8 +18,12 @@ async def fetch_subscription(member):
     return (await member.client.get("/billing/status")).json()["subscription"]
 
 
-async def mark_deleted(context, member):
-    async with open_transaction(context) as db:
-        await db.execute(
-            update(Member).filter_by(id=member.id).values(deleted_at=get_current_time())
-        )
+async def list_subscriptions(context):
+    return (await execute_statement(context, select(Subscription))).all()
+
+
+def delete_account_during_requests(store, member):
+    async def delete_account(_request):
+        await member.client.delete("/members/me")
+
+    store.interceptor = delete_account
