@@ -61,5 +61,12 @@ class RateLimitError(ApiError):
         self.headers = {"Retry-After": str(retry_after_seconds)}
 
 
+class InternalError(ApiError):
+    status_code = 500
+
+    def __init__(self) -> None:
+        super().__init__("internal_error", "Something went wrong on our side. Try again.")
+
+
 class ServiceUnavailableError(ApiError):
     status_code = 503

@@ -10,16 +10,9 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.typing import EventDict, WrappedLogger
 
 from teamwright.error_handlers import create_error_response
-from teamwright.errors import ApiError
+from teamwright.errors import InternalError
 
 logger = structlog.get_logger()
-
-
-class InternalError(ApiError):
-    status_code = 500
-
-    def __init__(self) -> None:
-        super().__init__("internal_error", "Something went wrong on our side. Try again.")
 
 
 def add_exception_stack(_logger: WrappedLogger, _method: str, event: EventDict) -> EventDict:

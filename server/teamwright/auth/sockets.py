@@ -7,16 +7,16 @@ from typing import Any, TypeVar
 
 import socketio
 import structlog
+from fastapi.security.utils import get_authorization_scheme_param
 from pydantic import ValidationError
 from sqlalchemy import delete, select
 
 from teamwright.context import AppContext, Transaction, open_transaction
-from teamwright.errors import ApiError, InvalidInputError, NotFoundError
+from teamwright.errors import ApiError, InternalError, InvalidInputError, NotFoundError
 from teamwright.members.models import Member, Session
 from teamwright.members.sessions import InvalidSessionError, authenticate_token
 from teamwright.realtime.events import get_member_room
 from teamwright.realtime.models import SocketConnection
-from teamwright.request_log import InternalError
 from teamwright.schemas import Schema
 from teamwright.validation import convert_validation_errors
 
@@ -85,8 +85,14 @@ async def register_socket(db: Transaction, socket_id: str, token: str) -> None:
     await db.context.socket_server.enter_room(socket_id, get_member_room(member.id))
 
 
-async def open_connection(context: AppContext, socket_id: str, auth: Any) -> None:
-    token = str(auth.get("token")) if isinstance(auth, dict) else ""
+def get_handshake_token(environ: dict[str, Any], auth: Any) -> str:
+    """Read `auth.token`, or else the bearer header, which a browser's WebSocket cannot send."""
+    if isinstance(auth, dict) and "token" in auth:
+        return str(auth["token"])
+    return get_authorization_scheme_param(environ.get("HTTP_AUTHORIZATION"))[1]
+
+
+async def open_connection(context: AppContext, socket_id: str, token: str) -> None:
     try:
         async with open_transaction(context) as db:
             await register_socket(db, socket_id, token)
@@ -121,8 +127,7 @@ def add_connection_handlers(context: AppContext) -> None:
     async def handle_connect(socket_id: str, *arguments: Any) -> Acknowledgement | None:
         if is_client_event(socket_id):
             return await refuse_unknown_event()
-        _environ, auth = arguments
-        await open_connection(context, socket_id, auth)
+        await open_connection(context, socket_id, get_handshake_token(*arguments))
         return None
 
     async def handle_disconnect(socket_id: str, *_: Any) -> Acknowledgement | None:

@@ -9,7 +9,6 @@ def create_socket_server(settings: Settings) -> socketio.AsyncServer:
     return socketio.AsyncServer(
         async_mode="asgi",
         client_manager=manager,
-        transports=["websocket"],
         # The handshake carries a bearer token and no cookie, so the origin grants nothing.
         cors_allowed_origins="*",
     )

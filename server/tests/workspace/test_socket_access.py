@@ -13,7 +13,7 @@ from teamwright.members.sessions import revoke_sessions
 from teamwright.realtime.models import SocketConnection
 from teamwright.workspace import sockets
 from tests.support.database import execute_statement
-from tests.support.sockets import wait_until
+from tests.support.sockets import TIMEOUT_SECONDS, wait_until
 
 EVENTS = ["workspace:join", "message:send", "task:upsert", "task:delete"]
 MALFORMED_ARGUMENTS = [(), None, 7, "text", [], b"\x00", {}, ({}, {}), {"collaborationId": [1]}]
@@ -30,6 +30,29 @@ async def depart(workspace, departure):
 async def test_invalid_token_is_refused(connect_socket, token):
     with pytest.raises(socketio.exceptions.ConnectionError):
         await connect_socket(SimpleNamespace(token=token))
+
+
+async def test_bearer_header_authenticates_the_handshake(workspace, connect_socket, server_url):
+    client = await connect_socket(workspace.owner)
+    await client.socket.disconnect()
+    headers = {"Authorization": f"Bearer {workspace.member.token}"}
+
+    await client.socket.connect(
+        server_url, headers=headers, transports=["websocket"], wait_timeout=TIMEOUT_SECONDS
+    )
+
+    assert (await client.send_message(workspace))["data"]["authorId"] == str(workspace.member.id)
+
+
+async def test_client_with_the_default_transports_connects(workspace, connect_socket, server_url):
+    client = await connect_socket(workspace.owner)
+    await client.socket.disconnect()
+
+    await client.socket.connect(
+        server_url, auth={"token": workspace.member.token}, wait_timeout=TIMEOUT_SECONDS
+    )
+
+    assert (await client.send_message(workspace))["ok"]
 
 
 async def test_refusal_tells_the_client_that_the_session_ended(
