@@ -1,8 +1,9 @@
 """The objects that one worker shares between requests, and its unit of work."""
 
+import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Annotated
 
 import socketio
@@ -17,6 +18,8 @@ from teamwright.services import Services
 
 logger = structlog.get_logger()
 
+CONNECTION_TIMEOUT_SECONDS = 30
+
 
 @dataclass(frozen=True)
 class AppContext:
@@ -24,6 +27,7 @@ class AppContext:
     services: Services
     engine: AsyncEngine
     socket_server: socketio.AsyncServer
+    checkout_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
 
 
 class Transaction(AsyncSession):
@@ -35,11 +39,18 @@ class Transaction(AsyncSession):
         self.commit_callbacks: list[Callable[[], Awaitable[None]]] = []
 
 
+async def check_out_connection(db: Transaction) -> None:
+    """Take connections in arrival order. The pool alone lets a new request pass its waiters."""
+    async with asyncio.timeout(CONNECTION_TIMEOUT_SECONDS), db.context.checkout_lock:
+        await db.connection()
+
+
 @asynccontextmanager
 async def open_transaction(context: AppContext) -> AsyncIterator[Transaction]:
     """Commit on exit and then run `commit_callbacks`; roll back on an exception."""
     try:
         async with Transaction(context) as db:
+            await check_out_connection(db)
             yield db
             await db.commit()
     except Exception as error:
