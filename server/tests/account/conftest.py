@@ -1,8 +1,8 @@
 import pytest
 
-from tests.support.footprint import create_footprint
+from tests.support.member_data import create_member_data
 
 
 @pytest.fixture
-async def footprint(context, create_member):
-    return await create_footprint(context, create_member)
+async def member_data(context, create_member):
+    return await create_member_data(context, create_member)

@@ -7,14 +7,14 @@ from teamwright.metadata import load_metadata
 from tests.support.collaborations import insert_collaboration
 from tests.support.community import fetch_trust_score
 from tests.support.database import execute_statement
-from tests.support.footprint import (
+from tests.support.mail import read_code
+from tests.support.member_data import (
     PROFILE,
     WRITTEN_TEXT,
     call_every_get_route,
     find_routes_containing,
     report_subject,
 )
-from tests.support.mail import read_code
 from tests.support.profiles import fetch_json
 from tests.support.sockets import open_socket_factory, serve_app, wait_until
 
@@ -48,21 +48,21 @@ async def find_tables_containing(context, *texts):
     return table_names
 
 
-async def test_routes_that_named_the_member_say_former_member(app, footprint):
-    await delete_account(footprint.subject)
+async def test_routes_that_named_the_member_say_former_member(app, member_data):
+    await delete_account(member_data.subject)
 
-    responses = await call_every_get_route(app, footprint.reader.client, footprint)
+    responses = await call_every_get_route(app, member_data.reader.client, member_data)
 
     routes = {route for route, _ in find_routes_containing(responses, ["Former member"])}
     assert MEMBER_CONTENT_ROUTES - routes == set()
 
 
 @pytest.mark.parametrize("erase_text", [False, True])
-async def test_only_the_avatar_route_stops_opening(app, footprint, erase_text):
-    before = await call_every_get_route(app, footprint.reader.client, footprint)
-    await delete_account(footprint.subject, eraseText=erase_text)
+async def test_only_the_avatar_route_stops_opening(app, member_data, erase_text):
+    before = await call_every_get_route(app, member_data.reader.client, member_data)
+    await delete_account(member_data.subject, eraseText=erase_text)
 
-    after = await call_every_get_route(app, footprint.reader.client, footprint)
+    after = await call_every_get_route(app, member_data.reader.client, member_data)
 
     broken_routes = {
         template
@@ -73,48 +73,48 @@ async def test_only_the_avatar_route_stops_opening(app, footprint, erase_text):
     assert broken_routes == {"/avatars/{avatar_id}"}
 
 
-async def test_no_table_keeps_the_profile(context, footprint):
-    await report_subject(footprint)
+async def test_no_table_keeps_the_profile(context, member_data):
+    await report_subject(member_data)
 
-    await delete_account(footprint.subject)
+    await delete_account(member_data.subject)
 
     texts = [PROFILE[field] for field in ("display_name", "headline", "bio", "city")]
-    assert await find_tables_containing(context, footprint.subject.email, *texts) == set()
+    assert await find_tables_containing(context, member_data.subject.email, *texts) == set()
 
 
-async def test_only_shared_history_keeps_the_member_id(context, footprint):
-    await delete_account(footprint.subject)
+async def test_only_shared_history_keeps_the_member_id(context, member_data):
+    await delete_account(member_data.subject)
 
-    assert await find_tables_containing(context, str(footprint.subject.id)) == {
+    assert await find_tables_containing(context, str(member_data.subject.id)) == {
         *("members", "collaborations", "memberships", "applications", "tasks", "messages"),
         *("threads", "answers", "upvotes", "endorsements", "notifications"),
     }
 
 
-async def test_written_text_stays_by_default(context, footprint):
-    await delete_account(footprint.subject)
+async def test_written_text_stays_by_default(context, member_data):
+    await delete_account(member_data.subject)
 
     assert await find_tables_containing(context, WRITTEN_TEXT) >= {"threads", "answers", "messages"}
 
 
-async def test_erased_text_is_in_no_table(context, footprint):
-    await delete_account(footprint.subject, eraseText=True)
+async def test_erased_text_is_in_no_table(context, member_data):
+    await delete_account(member_data.subject, eraseText=True)
 
     assert await find_tables_containing(context, WRITTEN_TEXT.split()[0]) == set()
 
 
-async def test_owned_collaboration_is_cancelled(footprint):
-    await delete_account(footprint.subject)
+async def test_owned_collaboration_is_cancelled(member_data):
+    await delete_account(member_data.subject)
 
-    assert (await fetch_json(footprint.reader.client, footprint.owned.path))[
+    assert (await fetch_json(member_data.reader.client, member_data.owned.path))[
         "status"
     ] == "cancelled"
 
 
-async def test_seat_is_freed(footprint):
-    await delete_account(footprint.subject)
+async def test_seat_is_freed(member_data):
+    await delete_account(member_data.subject)
 
-    collaboration = await fetch_json(footprint.reader.client, footprint.joined.path)
+    collaboration = await fetch_json(member_data.reader.client, member_data.joined.path)
 
     assert collaboration["roles"][0]["filled"] == 0
 
@@ -128,24 +128,24 @@ async def test_draft_is_deleted(context, create_member):
     assert (await execute_statement(context, select(Collaboration.id))).all() == []
 
 
-async def test_pending_application_is_withdrawn(footprint):
-    await delete_account(footprint.subject)
+async def test_pending_application_is_withdrawn(member_data):
+    await delete_account(member_data.subject)
 
-    assert (await fetch_json(footprint.reader.client, "/members/me/applicants"))["items"] == []
-
-
-async def test_other_members_keep_their_points(footprint):
-    expected_score = await fetch_trust_score(footprint.reader)
-
-    await delete_account(footprint.subject, eraseText=True)
-
-    assert await fetch_trust_score(footprint.reader) == expected_score
+    assert (await fetch_json(member_data.reader.client, "/members/me/applicants"))["items"] == []
 
 
-async def test_erased_text_includes_milestones(context, footprint):
-    await footprint.owned.create_milestone(title=WRITTEN_TEXT)
+async def test_other_members_keep_their_points(member_data):
+    expected_score = await fetch_trust_score(member_data.reader)
 
-    await delete_account(footprint.subject, eraseText=True)
+    await delete_account(member_data.subject, eraseText=True)
+
+    assert await fetch_trust_score(member_data.reader) == expected_score
+
+
+async def test_erased_text_includes_milestones(context, member_data):
+    await member_data.owned.create_milestone(title=WRITTEN_TEXT)
+
+    await delete_account(member_data.subject, eraseText=True)
 
     assert "milestones" not in await find_tables_containing(context, WRITTEN_TEXT)
 
@@ -170,13 +170,13 @@ async def test_socket_is_closed_and_cannot_reconnect(app, create_member):
             await connect_socket(url, member)
 
 
-async def test_address_registers_again_from_zero(context, client, footprint):
-    email = footprint.subject.email
-    await delete_account(footprint.subject)
+async def test_address_registers_again_from_zero(context, client, member_data):
+    email = member_data.subject.email
+    await delete_account(member_data.subject)
 
     challenge = (await client.post("/auth/code/request", json={"email": email})).json()
     body = challenge | {"code": await read_code(context, email)}
     member = (await client.post("/auth/code/verify", json=body)).json()["member"]
 
-    assert member["id"] != str(footprint.subject.id)
+    assert member["id"] != str(member_data.subject.id)
     assert (member["trustScore"], member["isOnboarded"]) == (0, False)

@@ -18,13 +18,13 @@ async def member(create_member):
 
 @pytest.fixture
 def send_during_deletion(context, member):
-    async def send(request):
+    async def send_request(request):
         deletion = member.client.delete("/members/me")
         responses = await send_behind_member_lock(context, member, deletion, request)
         responses[0].raise_for_status()
         return responses[1]
 
-    return send
+    return send_request
 
 
 async def load_column(context, member, column):

@@ -3,7 +3,7 @@ from datetime import timedelta
 from teamwright.account.export import SECTIONS
 from teamwright.metadata import load_metadata
 from tests.support.clients import create_client
-from tests.support.footprint import PROFILE, WRITTEN_TEXT
+from tests.support.member_data import PROFILE, WRITTEN_TEXT
 from tests.support.profiles import fetch_json
 
 
@@ -28,8 +28,8 @@ def test_every_table_that_names_a_member_is_exported():
     }
 
 
-async def test_export_holds_the_profile_and_written_text(client, footprint):
-    content = await fetch_json(client, await create_export_url(footprint.subject))
+async def test_export_holds_the_profile_and_written_text(client, member_data):
+    content = await fetch_json(client, await create_export_url(member_data.subject))
 
     assert content["profile"]["bio"] == PROFILE["bio"]
     assert content["photo"].startswith("data:image/jpeg;base64,/9j/")

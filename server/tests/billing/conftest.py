@@ -22,13 +22,13 @@ def serve_store(context, store_client, monkeypatch):
     """Start a local store, and give the app the real verifier for it."""
 
     @asynccontextmanager
-    async def serve(store):
+    async def start_store(store):
         async with TestServer(store.app, host="127.0.0.1") as server:
             verifier = store.create_verifier(store_client, f"http://127.0.0.1:{server.port}")
             monkeypatch.setitem(context.services.receipt_verifiers, store.name, verifier)
             yield store
 
-    return serve
+    return start_store
 
 
 @pytest.fixture

@@ -30,9 +30,9 @@ class Team:
 
 @pytest.fixture
 def create_team(context, create_member):
-    async def create(status="open"):
+    async def insert_team(status="open"):
         owner, member = await create_member(), await create_member()
         collaboration = await insert_collaboration(context, owner, status=status, members=[member])
         return Team(collaboration.id, collaboration.role_ids[0], owner, member)
 
-    return create
+    return insert_team

@@ -11,11 +11,11 @@ from tests.support.collaborations import insert_collaboration
 def send_together(request):
     """Return a function that runs requests concurrently and returns their status codes."""
 
-    async def send(*requests):
+    async def send_requests(*requests):
         responses = await asyncio.gather(*requests[:: request.param])
         return tuple(response.status_code for response in responses[:: request.param])
 
-    return send
+    return send_requests
 
 
 async def test_accept_against_cancel_leaves_a_consistent_state(

@@ -8,11 +8,11 @@ from tests.support.mail import read_code
 
 @pytest.fixture
 def suspend_member(moderator, reader):
-    async def suspend(member):
+    async def report_and_suspend(member):
         await send_report(reader, "member", member.id)
         return await send_decision(moderator, "suspend", "member", member.id)
 
-    return suspend
+    return report_and_suspend
 
 
 async def test_suspension_ends_the_members_sessions(suspend_member, author):

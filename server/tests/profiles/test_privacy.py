@@ -1,10 +1,10 @@
 import pytest
 
 from teamwright.members.models import PrivacyField
-from tests.support.footprint import (
+from tests.support.member_data import (
     PROFILE,
     call_every_get_route,
-    create_footprint,
+    create_member_data,
     find_routes_containing,
     report_subject,
 )
@@ -27,21 +27,21 @@ async def fetch_member(client, member, **params):
 async def test_no_get_route_reveals_hidden_values(
     app, context, client, create_member, is_signed_in
 ):
-    footprint = await create_footprint(context, create_member)
-    await set_privacy(footprint.subject, **dict.fromkeys(PrivacyField, "hidden"))
-    await report_subject(footprint)
+    member_data = await create_member_data(context, create_member)
+    await set_privacy(member_data.subject, **dict.fromkeys(PrivacyField, "hidden"))
+    await report_subject(member_data)
 
-    reader_client = footprint.reader.client if is_signed_in else client
-    responses = await call_every_get_route(app, reader_client, footprint)
+    reader_client = member_data.reader.client if is_signed_in else client
+    responses = await call_every_get_route(app, reader_client, member_data)
 
-    assert find_routes_containing(responses, [*HIDDEN_TEXTS, footprint.subject.email]) == set()
+    assert find_routes_containing(responses, [*HIDDEN_TEXTS, member_data.subject.email]) == set()
     assert find_routes_containing(responses, [PROFILE["display_name"]])
 
 
 async def test_route_sweep_gets_a_success_from_every_route(app, context, create_member):
-    footprint = await create_footprint(context, create_member)
+    member_data = await create_member_data(context, create_member)
 
-    responses = await call_every_get_route(app, footprint.reader.client, footprint)
+    responses = await call_every_get_route(app, member_data.reader.client, member_data)
 
     refused_routes = [
         template

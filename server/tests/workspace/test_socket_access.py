@@ -19,7 +19,7 @@ EVENTS = ["workspace:join", "message:send", "task:upsert", "task:delete"]
 MALFORMED_ARGUMENTS = [(), None, 7, "text", [], b"\x00", {}, ({}, {}), {"collaborationId": [1]}]
 
 
-async def depart(workspace, departure):
+async def end_membership(workspace, departure):
     if departure == "removed":
         await workspace.remove_member()
     else:
@@ -120,7 +120,7 @@ async def test_non_member_cannot_join_the_room(workspace, connect_socket, create
 @pytest.mark.parametrize("departure", ["left", "removed"])
 async def test_former_member_receives_nothing_more(workspace, connect_socket, departure):
     clients = [await connect_socket(workspace.member, workspace) for _ in range(2)]
-    await depart(workspace, departure)
+    await end_membership(workspace, departure)
     for client in clients:
         await client.drain_events()
         client.events.clear()
@@ -137,7 +137,7 @@ async def test_former_member_receives_nothing_more(workspace, connect_socket, de
 @pytest.mark.parametrize("departure", ["left", "removed"])
 async def test_former_member_cannot_send(workspace, connect_socket, departure):
     client = await connect_socket(workspace.member, workspace)
-    await depart(workspace, departure)
+    await end_membership(workspace, departure)
 
     assert (await client.send_message(workspace))["error"]["status"] == 404
 

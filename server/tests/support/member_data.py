@@ -33,7 +33,7 @@ REQUIRED_QUERY_VALUES = {"kind": "skill", "q": "a"}
 
 
 @dataclass
-class Footprint:
+class MemberData:
     subject: SignedInMember
     # The subject's teammate, who is also a moderator and so can open every route.
     reader: SignedInMember
@@ -60,7 +60,7 @@ async def add_community_activity(subject, reader):
     return [own_thread["id"], other_thread["id"]]
 
 
-async def create_footprint(context, create_member):
+async def create_member_data(context, create_member):
     subject = await create_member(**PROFILE)
     reader = await create_member(is_moderator=True, plan="pro")
     avatar = (await send_avatar(subject, encode_image())).raise_for_status().json()
@@ -81,7 +81,7 @@ async def create_footprint(context, create_member):
     (await subject.client.put(f"/collaborations/{applied.id}/save")).raise_for_status()
 
     thread_ids = await add_community_activity(subject, reader)
-    return Footprint(
+    return MemberData(
         subject,
         reader,
         joined,
@@ -97,14 +97,14 @@ async def create_footprint(context, create_member):
     )
 
 
-async def report_subject(footprint):
-    (await send_report(footprint.reader, "member", footprint.subject.id)).raise_for_status()
+async def report_subject(member_data):
+    (await send_report(member_data.reader, "member", member_data.subject.id)).raise_for_status()
 
 
-async def call_every_get_route(app, client, footprint):
+async def call_every_get_route(app, client, member_data):
     """Return the responses by route template. A new path parameter raises `KeyError`."""
-    link = (await footprint.reader.client.post("/members/me/exports")).raise_for_status().json()
-    path_values = footprint.path_values | {"token": [link["url"].rpartition("/")[2]]}
+    link = (await member_data.reader.client.post("/members/me/exports")).raise_for_status().json()
+    path_values = member_data.path_values | {"token": [link["url"].rpartition("/")[2]]}
     responses = {}
     for template, operations in app.openapi()["paths"].items():
         if "get" not in operations:
