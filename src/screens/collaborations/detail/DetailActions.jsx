@@ -5,6 +5,7 @@ import { useSetSaved } from '../../../api/savedCollaborations';
 import { IconButton } from '../../../components/controls/IconButton';
 import { OverflowMenu } from '../../../components/controls/OverflowMenu';
 import { useToast } from '../../../components/feedback/ToastProvider';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useShareCollaboration } from '../../discover/useShareCollaboration';
 import { ReportSheet } from '../../moderation/ReportSheet';
 import { useBlockMember } from '../../moderation/useBlockMember';
@@ -39,7 +40,7 @@ function SaveButton({ collaboration: { id, isSaved } }) {
 
 function useMenuActions(collaboration, onReport) {
   const { t } = useTranslation('collaborations');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const lifecycle = useLifecycleActions(collaboration);
   const blockMember = useBlockMember();
   const { owner, status, viewerRelation } = collaboration;
@@ -57,8 +58,7 @@ function useMenuActions(collaboration, onReport) {
       label: t('lifecycle.deleteDraft.label'),
       icon: 'delete-outline',
       isDestructive: true,
-      onPress: async () =>
-        (await lifecycle.deleteDraft()) && navigation.goBack(),
+      onPress: async () => (await lifecycle.deleteDraft()) && closeScreen(),
     },
     !isOwner(collaboration) && {
       label: t('actions.report'),
@@ -69,7 +69,7 @@ function useMenuActions(collaboration, onReport) {
       label: t('detail.block', { name: owner.displayName }),
       icon: 'account-cancel-outline',
       isDestructive: true,
-      onPress: async () => (await blockMember(owner)) && navigation.goBack(),
+      onPress: async () => (await blockMember(owner)) && closeScreen(),
     },
     canLeave && {
       label: t('lifecycle.leave.label'),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWorkspaceRoom } from '../../../api/useWorkspaceSync';
 import { Button } from '../../../components/controls/Button';
 import { Avatar } from '../../../components/display/Avatar';
 import { IconTile } from '../../../components/display/IconTile';
@@ -96,6 +97,7 @@ export function MyCollaborationCard({ collaboration }) {
   // An owner who is still recruiting needs Detail. A team at work needs its workspace.
   const isAtWork = status === 'in_progress' || (status === 'open' && roleName);
   const openScreen = name => navigation.navigate(name, { collaborationId: id });
+  useWorkspaceRoom(id, { enabled: isActive(collaboration) });
 
   return (
     <View>
