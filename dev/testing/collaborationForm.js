@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from './renderApp';
+import { pressButton } from './userActions';
 
 export const TITLE = 'Booking app for rural clinics';
-
-export async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
 
 export function listBodies(server, route) {
   return server.requests

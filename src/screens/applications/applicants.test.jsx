@@ -7,6 +7,7 @@ import {
 } from '../../../dev/testing/applications';
 import { createInMemoryServer } from '../../../dev/testing/inMemoryServer';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 
 const PATH = 'collaborations/clinics/applicants';
 const FULL_ROLE = buildRoleSummary({ filled: 2 });
@@ -20,10 +21,6 @@ function openApplicants(applicationOverrides, state) {
 function openFullRole() {
   const staffing = buildStaffing({ roles: [FULL_ROLE] });
   return openApplicants({ role: FULL_ROLE }, { staffing });
-}
-
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
 }
 
 test('an applicant shows the pitch, Trust Score, skills and track record', async () => {

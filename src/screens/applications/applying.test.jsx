@@ -5,14 +5,11 @@ import {
   buildRoleSummary,
 } from '../../../dev/testing/applications';
 import { closeApp, renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 
 const PATH = 'collaborations?segment=applied';
 const APPLY_ROUTE = 'POST /roles/:roleId/applications';
 const PITCH = 'I can start in May.';
-
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
 
 describe('Apply', () => {
   async function openApplySheet(state) {

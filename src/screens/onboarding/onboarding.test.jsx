@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildOwnMember } from '../../../dev/testing/members';
 import { renderApp } from '../../../dev/testing/renderApp';
-
-function pressButton(user, name) {
-  return user.press(screen.getByRole('button', { name }));
-}
+import { pressButton } from '../../../dev/testing/userActions';
 
 async function openFirstStep() {
   const member = buildOwnMember({

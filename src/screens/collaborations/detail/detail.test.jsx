@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../../../../dev/testing/collaborationForm';
 import {
   buildDetail,
   buildDetailRole,
@@ -7,6 +6,7 @@ import {
 } from '../../../../dev/testing/collaborations';
 import { buildMember } from '../../../../dev/testing/members';
 import { closeApp, renderApp } from '../../../../dev/testing/renderApp';
+import { pressButton } from '../../../../dev/testing/userActions';
 
 const PATH = 'collaborations/clinics';
 const ENDED_AT = '2027-01-08T12:00:00Z';

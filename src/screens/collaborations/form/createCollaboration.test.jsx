@@ -3,12 +3,12 @@ import {
   fillFirstStep,
   fillWithTemplate,
   listBodies,
-  pressButton,
   renderForm,
   TITLE,
 } from '../../../../dev/testing/collaborationForm';
 import { buildOwnedDetail } from '../../../../dev/testing/collaborations';
 import { closeApp } from '../../../../dev/testing/renderApp';
+import { pressButton } from '../../../../dev/testing/userActions';
 
 const CREATE_ROUTE = 'POST /collaborations';
 const PUBLISH_ROUTE = 'POST /collaborations/:id/publish';

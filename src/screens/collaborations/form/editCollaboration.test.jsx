@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
   listBodies,
-  pressButton,
   renderForm,
 } from '../../../../dev/testing/collaborationForm';
 import {
@@ -9,6 +8,7 @@ import {
   buildOwnedDetail,
 } from '../../../../dev/testing/collaborations';
 import { closeApp, renderApp } from '../../../../dev/testing/renderApp';
+import { pressButton } from '../../../../dev/testing/userActions';
 
 const UPDATE_ROUTE = 'PATCH /collaborations/clinics';
 const PILOT = { id: 'pilot', title: 'Pilot', dueDate: '2027-03-01' };

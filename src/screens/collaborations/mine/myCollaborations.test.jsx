@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../../../../dev/testing/collaborationForm';
 import {
   buildMyCollaboration,
   buildOwnedDetail,
 } from '../../../../dev/testing/collaborations';
 import { closeApp, renderApp } from '../../../../dev/testing/renderApp';
+import { pressButton } from '../../../../dev/testing/userActions';
 
 const PATH = 'collaborations';
 const HEAT_STUDY = buildMyCollaboration({
