@@ -1,7 +1,8 @@
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 
+from teamwright.community.access import add_thread_lock
 from teamwright.community.models import Answer, Thread
 from teamwright.context import Transaction
 from teamwright.notifications.models import Notification
@@ -26,4 +27,6 @@ async def erase_member_posts(db: Transaction, member_id: UUID) -> None:
         .where(Notification.subject_id.in_(thread_ids.all()))
         .values(subject_title=ERASED_TITLE)
     )
+    answered_ids = select(Answer.thread_id).where(Answer.author_id == member_id)
+    await db.execute(add_thread_lock(select(Thread).where(Thread.id.in_(answered_ids))))
     await db.execute(update(Answer).where(Answer.author_id == member_id).values(body=ERASED_BODY))

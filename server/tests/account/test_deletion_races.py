@@ -1,4 +1,4 @@
-"""Each test sends a request that authenticates before the deletion and commits after it."""
+"""Each test commits an account deletion and a conflicting request in a fixed order."""
 
 import pytest
 from sqlalchemy import select
@@ -6,7 +6,13 @@ from sqlalchemy import select
 from teamwright.members.models import Member
 from tests.support.applications import create_application, post_action
 from tests.support.collaborations import insert_collaboration
-from tests.support.community import send_decision, send_report
+from tests.support.community import (
+    post_answer,
+    post_thread,
+    send_decision,
+    send_report,
+    upvote_post,
+)
 from tests.support.database import execute_statement
 from tests.support.races import send_behind_member_lock
 
@@ -62,3 +68,38 @@ async def test_decision_on_the_member_is_refused(create_member, member, send_dur
     response = await send_during_deletion(send_decision(moderator, "uphold", "member", member.id))
 
     assert response.json()["code"] == "already_decided"
+
+
+async def test_erasing_text_waits_for_an_acceptance(context, create_member, member):
+    owner = await create_member()
+    [role_id] = (await insert_collaboration(context, owner)).role_ids
+    acceptance = post_action(owner, await create_application(member, role_id), "accept")
+    deletion = member.client.delete("/members/me?eraseText=true")
+
+    responses = await send_behind_member_lock(context, member, acceptance, deletion)
+
+    assert [response.status_code for response in responses] == [200, 204]
+
+
+async def test_erasing_text_waits_for_a_change_to_an_answer(context, create_member, member):
+    thread_author = await create_member()
+    answer = await post_answer(member, await post_thread(thread_author))
+    await upvote_post(thread_author, answer)
+    answer_deletion = member.client.delete(f"/answers/{answer['id']}")
+    deletion = member.client.delete("/members/me?eraseText=true")
+
+    responses = await send_behind_member_lock(context, member, answer_deletion, deletion)
+
+    assert [response.status_code for response in responses] == [204, 204]
+
+
+async def test_deletion_frees_a_seat_that_was_just_filled(context, create_member, member):
+    owner = await create_member()
+    collaboration = await insert_collaboration(context, owner)
+    application_id = await create_application(member, collaboration.role_ids[0])
+    acceptance = post_action(owner, application_id, "accept")
+
+    await send_behind_member_lock(context, member, acceptance, member.client.delete("/members/me"))
+
+    detail = (await owner.client.get(f"/collaborations/{collaboration.id}")).json()
+    assert detail["roles"][0]["filled"] == 0
