@@ -22,6 +22,9 @@ class Settings(DatabaseSettings):
     redis_url: str | None = None
     auth_requests_per_address: int = Field(default=100, ge=1)
 
+    def build_public_url(self, path: str) -> str:
+        return str(self.public_url).removesuffix("/") + path
+
 
 class SmtpSettings(EnvironmentSettings):
     smtp_host: str

@@ -3,7 +3,6 @@
 import base64
 from datetime import timedelta
 from typing import Any, NamedTuple
-from uuid import UUID
 
 import jwt
 from pydantic.alias_generators import to_camel
@@ -22,9 +21,10 @@ from teamwright.errors import NotFoundError
 from teamwright.members.models import Block, Member, Session
 from teamwright.members.service import build_own_member
 from teamwright.members.sessions import (
-    MEMBER_BY_SESSION,
     TOKEN_ALGORITHM,
     Identity,
+    InvalidSessionError,
+    authenticate_token,
     load_signing_key,
 )
 from teamwright.moderation.models import Report
@@ -108,11 +108,6 @@ ALL_SECTIONS = select(
 )
 
 
-class ExpiredLinkError(NotFoundError):
-    def __init__(self) -> None:
-        super().__init__("This link has expired. Tap Export my data again.")
-
-
 async def create_export_token(db: Transaction, identity: Identity) -> str:
     """The token has no `sid` claim, so it cannot authenticate any other request."""
     await consume_rate_limit(db, EXPORTS_PER_MEMBER, identity.member.id)
@@ -121,17 +116,10 @@ async def create_export_token(db: Transaction, identity: Identity) -> str:
 
 
 async def authenticate_export_token(db: Transaction, token: str) -> Member:
-    key = load_signing_key(db.context.settings)
     try:
-        claims = jwt.decode(token, key, [TOKEN_ALGORITHM], {"require": ["export", "exp"]})
-    except jwt.InvalidTokenError as error:
-        raise ExpiredLinkError from error
-    member: Member | None = await db.scalar(
-        MEMBER_BY_SESSION, {"session_id": UUID(claims["export"])}
-    )
-    if member is None:
-        raise ExpiredLinkError
-    return member
+        return (await authenticate_token(db, token, session_claim="export")).member
+    except InvalidSessionError as error:
+        raise NotFoundError("This link has expired. Tap Export my data again.") from error
 
 
 async def build_export(db: Transaction, member: Member) -> bytes:

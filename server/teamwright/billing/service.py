@@ -29,7 +29,7 @@ from teamwright.errors import (
 )
 from teamwright.lifecycle.publishing import count_active_collaborations
 from teamwright.members.models import Member, Plan
-from teamwright.members.plans import PLAN_LIMITS, get_effective_plan
+from teamwright.members.plans import PLAN_LIMITS, get_effective_expiry, get_effective_plan
 from teamwright.members.sessions import InvalidSessionError
 from teamwright.rate_limits.service import RateLimit, record_attempt
 from teamwright.stores import (
@@ -108,7 +108,7 @@ async def load_billing_status(db: Transaction, member: Member) -> BillingStatus:
     subscription = await find_current_subscription(db, member.id, get_current_time())
     return BillingStatus(
         plan=plan,
-        plan_expires_at=member.plan_expires_at if is_paid else None,
+        plan_expires_at=get_effective_expiry(member),
         subscription=describe_subscription(subscription) if subscription and is_paid else None,
         usage=PlanUsage(
             active_collaborations=await count_active_collaborations(db, member.id),

@@ -7,5 +7,4 @@ SHARE_PATH = "/share/collaborations/{collaboration_id}"
 
 def get_share_url(settings: Settings, collaboration_id: UUID) -> str:
     """Return the web address of a page that opens the collaboration in the app."""
-    base_url = str(settings.public_url).removesuffix("/")
-    return base_url + SHARE_PATH.format(collaboration_id=collaboration_id)
+    return settings.build_public_url(SHARE_PATH.format(collaboration_id=collaboration_id))

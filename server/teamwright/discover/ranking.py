@@ -16,12 +16,12 @@ from teamwright.discover.scoring import (
     CURRENT_TIME,
     VIEWER_INTEREST_IDS,
     VIEWER_SKILL_IDS,
-    award_points,
+    build_conditional_points,
     build_score,
     build_viewer_parameters,
     compute_once,
     count_shared_ids,
-    is_reachable,
+    is_remote_or_same_city,
     is_visible_to_viewer,
 )
 from teamwright.members.models import Member
@@ -68,8 +68,8 @@ def build_ranking_statement(filter_names: tuple[str, ...], has_cursor: bool) -> 
     score = build_score(
         count_shared_ids(table.open_skill_ids, VIEWER_SKILL_IDS),
         count_shared_ids(table.topic_ids, VIEWER_INTEREST_IDS),
-        is_reachable(table),
-    ) + award_points(PRO_POINTS, table.pro_until > CURRENT_TIME)
+        is_remote_or_same_city(table),
+    ) + build_conditional_points(PRO_POINTS, table.pro_until > CURRENT_TIME)
     conditions = build_filter_conditions(table)
     scores = select(score.label("score"), table.published_at, table.collaboration_id).where(
         is_visible_to_viewer(table), *(conditions[name] for name in filter_names)

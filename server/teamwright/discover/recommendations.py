@@ -29,13 +29,13 @@ from teamwright.discover.scoring import (
     VIEWER_ID,
     VIEWER_INTEREST_IDS,
     VIEWER_SKILL_IDS,
-    award_points,
+    build_conditional_points,
     build_score,
     build_viewer_parameters,
     compute_once,
     count_shared_ids,
     inline_integer,
-    is_reachable,
+    is_remote_or_same_city,
     is_visible_to_viewer,
 )
 from teamwright.members.models import Member
@@ -45,7 +45,7 @@ from teamwright.pagination import PageRequest
 FAVORED_VALUES = bindparam("favored_values", type_=ARRAY(Text))
 
 
-def select_known_ids() -> CompoundSelect[Any]:
+def select_excluded_ids() -> CompoundSelect[Any]:
     """Select the collaborations that the viewer has joined, applied to or dismissed."""
     return union_all(
         *(
@@ -66,13 +66,13 @@ def select_candidates() -> Subquery:
             Listing.role_skill_ids,
             count_shared_ids(Listing.open_skill_ids, VIEWER_SKILL_IDS).label("skill_count"),
             count_shared_ids(Listing.topic_ids, VIEWER_INTEREST_IDS).label("interest_count"),
-            is_reachable(Listing).label("is_reachable"),
+            is_remote_or_same_city(Listing).label("is_remote_or_same_city"),
             fits_goal.label("fits_goal"),
         ).where(
             is_visible_to_viewer(Listing),
             Listing.open_role_count > 0,
             Listing.owner_id != VIEWER_ID,
-            Listing.collaboration_id.not_in(select_known_ids()),
+            Listing.collaboration_id.not_in(select_excluded_ids()),
         )
     )
 
@@ -86,8 +86,8 @@ def count_best_role_skills(candidates: Subquery) -> ColumnElement[int]:
         role_count = count_shared_ids(columns.role_skill_ids[index:index], VIEWER_SKILL_IDS)
         best_count = case((columns.open_role_count >= index, func.greatest(role_count, best_count)))
     # For most listings, the count over all roles is also the count of one role.
-    is_settled = (columns.skill_count <= 1) | (columns.open_role_count == 1)
-    return case((is_settled, columns.skill_count), else_=best_count)
+    is_single_role_count = (columns.skill_count <= 1) | (columns.open_role_count == 1)
+    return case((is_single_role_count, columns.skill_count), else_=best_count)
 
 
 @cache
@@ -95,8 +95,8 @@ def build_recommendation_statement(has_cursor: bool) -> Select[Any]:
     candidates = select_candidates()
     columns = candidates.columns
     score = build_score(
-        count_best_role_skills(candidates), columns.interest_count, columns.is_reachable
-    ) + award_points(GOAL_POINTS, columns.fits_goal)
+        count_best_role_skills(candidates), columns.interest_count, columns.is_remote_or_same_city
+    ) + build_conditional_points(GOAL_POINTS, columns.fits_goal)
     scores = select(score.label("score"), columns.published_at, columns.collaboration_id).where(
         (columns.skill_count > 0) | (columns.fits_goal & (columns.interest_count > 0))
     )

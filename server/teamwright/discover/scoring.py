@@ -58,11 +58,11 @@ def count_shared_ids(
     return func.icount(ids.op("&")(viewer_ids), type_=Integer)
 
 
-def award_points(points: int, condition: ColumnElement[bool]) -> ColumnElement[int]:
+def build_conditional_points(points: int, condition: ColumnElement[bool]) -> ColumnElement[int]:
     return case((condition, inline_integer(points)), else_=inline_integer(0))
 
 
-def is_reachable(table: type[ListingColumns]) -> ColumnElement[bool]:
+def is_remote_or_same_city(table: type[ListingColumns]) -> ColumnElement[bool]:
     return table.remote | (table.city_key == VIEWER_CITY_KEY)
 
 
@@ -75,7 +75,7 @@ def build_score(
     return (
         SKILL_POINTS * skill_count
         + INTEREST_POINTS * interest_count
-        + award_points(LOCATION_POINTS, has_location_match)
+        + build_conditional_points(LOCATION_POINTS, has_location_match)
     )
 
 

@@ -20,7 +20,6 @@ from teamwright.lifecycle.milestones import list_milestones
 from teamwright.lifecycle.schemas import (
     CollaborationDetail,
     CollaborationFields,
-    DetailMilestone,
     DetailRole,
     Teammate,
     ViewerRelation,
@@ -30,6 +29,7 @@ from teamwright.members.models import Member, PrivacyField
 from teamwright.members.schemas import MemberProfile
 from teamwright.members.visibility import load_member_profiles
 from teamwright.trust.models import TrustEvent, TrustEventKind
+from teamwright.workspace.schemas import WorkspaceMilestone
 
 COLLABORATION_ID = bindparam("collaboration_id", type_=Uuid)
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
@@ -129,7 +129,7 @@ async def build_detail(
         owner=owner,
         owner_completed_count=figures.owner_completed_count if has_track_record else None,
         roles=roles,
-        milestones=[DetailMilestone.model_validate(milestone) for milestone in milestones],
+        milestones=[WorkspaceMilestone.model_validate(milestone) for milestone in milestones],
         team=build_team(seats, profiles, relation),
         viewer_relation=relation,
         is_saved=figures.is_saved,

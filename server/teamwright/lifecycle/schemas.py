@@ -12,6 +12,7 @@ from teamwright.collaborations.models import (
 from teamwright.collaborations.schemas import RoleSummary
 from teamwright.members.schemas import MemberSummary
 from teamwright.schemas import Schema
+from teamwright.workspace.schemas import WorkspaceMilestone
 
 
 class ViewerRelation(StrEnum):
@@ -22,13 +23,6 @@ class ViewerRelation(StrEnum):
 
 class DetailRole(RoleSummary, RoleViewerState):
     pass
-
-
-class DetailMilestone(Schema):
-    id: UUID
-    title: str
-    due_date: date
-    done: bool
 
 
 class Teammate(Schema):
@@ -66,7 +60,7 @@ class CollaborationDetail(CollaborationFields):
     # Null when the owner hides their collaborations.
     owner_completed_count: int | None
     roles: list[DetailRole]
-    milestones: list[DetailMilestone]
+    milestones: list[WorkspaceMilestone]
     team: list[Teammate]
     viewer_relation: ViewerRelation
     is_saved: bool

@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from teamwright.database import get_current_time
 from teamwright.errors import ForbiddenError
 from teamwright.members.models import Member, Plan
@@ -29,6 +31,10 @@ def get_effective_plan(member: Member) -> Plan:
     """Return `member.plan`, or Free once it has expired."""
     is_current = member.plan_expires_at and member.plan_expires_at > get_current_time()
     return member.plan if is_current else Plan.FREE
+
+
+def get_effective_expiry(member: Member) -> datetime | None:
+    return None if get_effective_plan(member) is Plan.FREE else member.plan_expires_at
 
 
 def get_plan_limits(member: Member) -> PlanLimits:

@@ -3,8 +3,8 @@ from sqlalchemy import bindparam, select
 from teamwright.cities.service import resolve_city
 from teamwright.context import Transaction
 from teamwright.errors import InvalidInputError
-from teamwright.members.models import Member, Plan
-from teamwright.members.plans import get_effective_plan, get_plan_limits
+from teamwright.members.models import Member
+from teamwright.members.plans import get_effective_expiry, get_effective_plan, get_plan_limits
 from teamwright.members.schemas import MemberUpdate, OwnMember
 from teamwright.members.visibility import STORED_PRIVACY, apply_privacy_defaults, get_avatar_url
 from teamwright.tags.service import resolve_tags
@@ -15,12 +15,11 @@ PRIVACY_BY_MEMBER = select(STORED_PRIVACY).where(Member.id == bindparam("member_
 
 async def build_own_member(db: Transaction, member: Member) -> OwnMember:
     stored_privacy = await db.scalar(PRIVACY_BY_MEMBER, {"member_id": member.id})
-    plan = get_effective_plan(member)
     derived_values = {
         "avatar_url": get_avatar_url(member.avatar_id),
         "privacy": apply_privacy_defaults(stored_privacy),
-        "plan": plan,
-        "plan_expires_at": None if plan is Plan.FREE else member.plan_expires_at,
+        "plan": get_effective_plan(member),
+        "plan_expires_at": get_effective_expiry(member),
         "plan_limits": get_plan_limits(member),
         "has_password": member.password_hash is not None,
     }

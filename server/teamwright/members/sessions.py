@@ -48,13 +48,14 @@ async def create_session(db: Transaction, member: Member, *, is_email_verified: 
     return jwt.encode(claims, key, TOKEN_ALGORITHM)
 
 
-async def authenticate_token(db: Transaction, token: str) -> Identity:
+async def authenticate_token(db: Transaction, token: str, session_claim: str = "sid") -> Identity:
+    """`session_claim` names the claim that holds the session id, and so the token's purpose."""
     key = load_signing_key(db.context.settings)
     try:
-        claims = jwt.decode(token, key, [TOKEN_ALGORITHM], {"require": ["sid", "exp"]})
+        claims = jwt.decode(token, key, [TOKEN_ALGORITHM], {"require": [session_claim, "exp"]})
     except jwt.InvalidTokenError as error:
         raise InvalidSessionError from error
-    session_id = UUID(claims["sid"])
+    session_id = UUID(claims[session_claim])
     member = await db.scalar(MEMBER_BY_SESSION, {"session_id": session_id})
     if member is None:
         raise InvalidSessionError

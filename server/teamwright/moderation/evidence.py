@@ -5,10 +5,8 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
-
 from teamwright.collaborations.access import load_visible_collaboration, load_workspace
-from teamwright.collaborations.models import Role
+from teamwright.collaborations.roles import list_roles
 from teamwright.community.access import load_visible_thread, lock_visible_answer
 from teamwright.context import Transaction
 from teamwright.errors import NotFoundError
@@ -68,12 +66,8 @@ async def copy_member(db: Transaction, reporter: Member, member_id: UUID) -> Evi
 
 async def copy_collaboration(db: Transaction, reporter: Member, collaboration_id: UUID) -> Evidence:
     collaboration = await load_visible_collaboration(db, reporter, collaboration_id)
-    role_names = await db.scalars(
-        select(Role.name)
-        .where(Role.collaboration_id == collaboration_id, Role.deleted_at.is_(None))
-        .order_by(Role.position)
-    )
-    body = join_paragraphs(collaboration.need, collaboration.terms_note, role_names.all())
+    role_names = [role.name for role in await list_roles(db, collaboration_id)]
+    body = join_paragraphs(collaboration.need, collaboration.terms_note, role_names)
     posted_at = collaboration.published_at or collaboration.created_at
     return Evidence(collaboration.owner_id, posted_at, body, collaboration.title)
 

@@ -9,9 +9,9 @@ from teamwright.context import Transaction
 from teamwright.members.models import Member
 from teamwright.members.schemas import MemberSummary
 from teamwright.members.visibility import load_member_summaries
+from teamwright.moderation.item_context import ItemContext, load_hidden_flags, load_item_contexts
 from teamwright.moderation.models import Report, ReportStatus
 from teamwright.moderation.schemas import ContextEntry, QueueItem, QueueReport, ReportedVersion
-from teamwright.moderation.surroundings import Surroundings, load_hidden_flags, load_surroundings
 from teamwright.pagination import Page, PageRequest, fetch_page
 
 IS_OPEN = Report.status == ReportStatus.OPEN
@@ -49,7 +49,7 @@ async def count_upheld_items(db: Transaction, author_ids: Iterable[UUID]) -> dic
 
 def build_queue_item(
     reports: Sequence[Report],
-    surroundings: Surroundings,
+    item_context: ItemContext,
     members: Mapping[UUID, MemberSummary],
     hidden_flags: Mapping[UUID, bool],
     upheld_counts: Mapping[UUID, int],
@@ -63,10 +63,10 @@ def build_queue_item(
         posted_at=first_report.posted_at,
         versions=[ReportedVersion(title=title, body=body) for title, body in versions],
         parent_id=first_report.parent_id,
-        parent_title=surroundings.parent_title,
+        parent_title=item_context.parent_title,
         context=[
             ContextEntry(author=members[author_id], body=body)
-            for author_id, body in surroundings.entries
+            for author_id, body in item_context.entries
         ],
         hidden=hidden_flags.get(first_report.target_id, False),
         is_deleted=first_report.target_id not in hidden_flags,
@@ -89,17 +89,17 @@ async def list_queue_items(
     groups, next_cursor = await load_report_groups(db, moderator, page)
     first_reports = [reports[0] for reports in groups]
     author_ids = {report.author_id for report in first_reports}
-    surroundings = await load_surroundings(db, first_reports)
+    item_contexts = await load_item_contexts(db, first_reports)
     members = await load_member_summaries(
         db,
         author_ids
         | {report.reporter_id for reports in groups for report in reports}
-        | {author_id for item in surroundings for author_id, _ in item.entries},
+        | {author_id for item in item_contexts for author_id, _ in item.entries},
     )
     hidden_flags = await load_hidden_flags(db, [report.target_id for report in first_reports])
     upheld_counts = await count_upheld_items(db, author_ids)
     items = [
-        build_queue_item(reports, item_surroundings, members, hidden_flags, upheld_counts)
-        for reports, item_surroundings in zip(groups, surroundings, strict=True)
+        build_queue_item(reports, item_context, members, hidden_flags, upheld_counts)
+        for reports, item_context in zip(groups, item_contexts, strict=True)
     ]
     return Page(items=items, next_cursor=next_cursor)

@@ -52,7 +52,5 @@ async def build_member_detail(
     block = viewer and await db.scalar(
         select(Block).where(Block.blocker_id == viewer.id, Block.blocked_id == profile.id)
     )
-    public_url = str(db.context.settings.public_url).rstrip("/")
-    return MemberDetail(
-        **dict(profile), share_url=f"{public_url}/p/{profile.id}", is_blocked=block is not None
-    )
+    share_url = db.context.settings.build_public_url(f"/p/{profile.id}")
+    return MemberDetail(**dict(profile), share_url=share_url, is_blocked=block is not None)

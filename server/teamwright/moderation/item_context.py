@@ -48,7 +48,7 @@ PRECEDING_MESSAGES = (
 
 
 @dataclass
-class Surroundings:
+class ItemContext:
     parent_title: str | None = None
     # The author's id and the body of each post that leads up to the item.
     entries: list[tuple[UUID, str]] = field(default_factory=list)
@@ -59,39 +59,39 @@ async def load_hidden_flags(db: Transaction, target_ids: Sequence[UUID]) -> dict
     return dict((await db.execute(HIDDEN_FLAGS, {"ids": target_ids})).tuples().all())
 
 
-async def load_thread_surroundings(
+async def load_answer_contexts(
     db: Transaction, thread_ids: Sequence[UUID]
-) -> dict[UUID, Surroundings]:
-    """Return the surroundings of an answer, by the id of its thread."""
+) -> dict[UUID, ItemContext]:
+    """Return the context of an answer, by the id of its thread."""
     threads = await db.execute(THREAD_TEXTS, {"ids": thread_ids})
     return {
-        thread.id: Surroundings(thread.title, [(thread.author_id, thread.body)])
+        thread.id: ItemContext(thread.title, [(thread.author_id, thread.body)])
         for thread in threads
     }
 
 
-async def load_message_surroundings(
+async def load_message_contexts(
     db: Transaction, message_ids: Sequence[UUID]
-) -> dict[UUID, Surroundings]:
+) -> dict[UUID, ItemContext]:
     """A workspace is private, so a moderator sees only the few messages before the reported one."""
     rows = await db.execute(PRECEDING_MESSAGES, {"ids": message_ids})
-    surroundings: dict[UUID, Surroundings] = {}
+    item_contexts: dict[UUID, ItemContext] = {}
     for message_id, title, author_id, body in rows:
-        entries = surroundings.setdefault(message_id, Surroundings(title)).entries
+        entries = item_contexts.setdefault(message_id, ItemContext(title)).entries
         if body:
             entries.append((author_id, body))
-    return surroundings
+    return item_contexts
 
 
-async def load_surroundings(db: Transaction, reports: Sequence[Report]) -> list[Surroundings]:
+async def load_item_contexts(db: Transaction, reports: Sequence[Report]) -> list[ItemContext]:
     """Return one item for each of `reports`, in the same order."""
-    by_thread = await load_thread_surroundings(
+    by_thread = await load_answer_contexts(
         db, [report.parent_id for report in reports if report.parent_id]
     )
-    by_message = await load_message_surroundings(db, [report.target_id for report in reports])
+    by_message = await load_message_contexts(db, [report.target_id for report in reports])
     return [
         by_thread[report.parent_id]
         if report.parent_id in by_thread
-        else by_message.get(report.target_id, Surroundings())
+        else by_message.get(report.target_id, ItemContext())
         for report in reports
     ]
