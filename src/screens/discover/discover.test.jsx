@@ -79,7 +79,7 @@ describe('a card', () => {
 
     expect(
       await screen.findByText(
-        'Good match. 1 of your skills, your interest in Health, and it is remote.',
+        'Good match. It needs 1 of your skills, fits your interest in Health, and is remote.',
       ),
     ).toBeOnTheScreen();
   });

@@ -13,7 +13,7 @@ function joinPhrases(phrases) {
   });
 }
 
-/** "2 of your skills, your interest in Health, and it is remote." Null if only the location matches. */
+/** "It needs 2 of your skills and is remote." Null if only the location matches. */
 export function describeMatch({ skills, interests, sameCity, remote }) {
   if (skills.length === 0 && interests.length === 0) {
     return null;
@@ -24,8 +24,7 @@ export function describeMatch({ skills, interests, sameCity, remote }) {
       t('match.interests', { names: joinPhrases(interests) }),
     sameCity ? t('match.sameCity') : remote && t('match.remote'),
   ];
-  const sentence = joinPhrases(phrases.filter(Boolean));
-  return `${sentence[0].toUpperCase()}${sentence.slice(1)}.`;
+  return t('match.sentence', { reasons: joinPhrases(phrases.filter(Boolean)) });
 }
 
 /** "Figma, UX research · Start a business · Cycling" */
