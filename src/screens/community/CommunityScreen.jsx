@@ -11,6 +11,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { TabHeader } from '../../components/layout/Headers';
 import { QueryList } from '../../components/layout/QueryList';
 import { Screen } from '../../components/layout/Screen';
+import { SplitRow } from '../../components/layout/SplitRow';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useResultListRef } from '../../hooks/useResultListRef';
 import { ActivityButton } from '../activity/ActivityButton';
@@ -116,7 +117,7 @@ export function CommunityScreen({ navigation, route }) {
         renderItem={renderThread}
         header={
           isCommunityEmpty ? null : (
-            <View className="-mb-3 -mt-1 flex-row items-center gap-4">
+            <SplitRow className="-mb-3 -mt-1 gap-x-4">
               <ThreadCount
                 page={firstPage}
                 isLoading={query.isPlaceholderData}
@@ -126,7 +127,7 @@ export function CommunityScreen({ navigation, route }) {
                 onChange={value => navigation.setParams({ tag: value })}
               />
               <SortMenu sort={sort} onChange={setSort} />
-            </View>
+            </SplitRow>
           )
         }
         empty={

@@ -6,6 +6,7 @@ import { Icon } from '../../components/display/Icon';
 import { MemberByline } from '../../components/display/MemberRow';
 import { Tag, TagRow } from '../../components/display/Tag';
 import { Text } from '../../components/display/Text';
+import { SplitRow } from '../../components/layout/SplitRow';
 import { KindTag } from './KindTag';
 import { PostAge } from './PostAge';
 
@@ -78,10 +79,10 @@ export const ThreadCard = memo(function ThreadCardContent({ thread }) {
           </TagRow>
         )}
       </Pressable>
-      <View className="flex-row pl-4">
+      <SplitRow className="pl-4">
         <MemberByline member={thread.author} />
         <Counters thread={thread} onPress={openThread} />
-      </View>
+      </SplitRow>
     </View>
   );
 });

@@ -7,6 +7,7 @@ import { SkillTags } from '../../components/display/SkillTags';
 import { Tag } from '../../components/display/Tag';
 import { Text } from '../../components/display/Text';
 import { Card } from '../../components/layout/Card';
+import { SplitRow } from '../../components/layout/SplitRow';
 import { TYPE_STYLES } from '../../constants/collaborations';
 import { joinFacts } from '../../utils/facts';
 import { summarizeTerms } from './matchText';
@@ -19,10 +20,10 @@ function TermsLine({ collaboration }) {
   const { type, isOwn, matchReasons } = collaboration;
   const { icon, tone } = TYPE_STYLES[type] ?? TYPE_STYLES.project;
   return (
-    <View className="min-h-6 flex-row items-center gap-1.5">
-      <Icon name={icon} size={16} color={tone} />
-      <View className="flex-1">
-        <Text variant="label" color={tone} numberOfLines={2}>
+    <SplitRow className="min-h-6 gap-1.5">
+      <View className="shrink flex-row items-center gap-1.5">
+        <Icon name={icon} size={16} color={tone} />
+        <Text variant="label" color={tone} numberOfLines={2} className="shrink">
           {summarizeTerms(collaboration)}
         </Text>
       </View>
@@ -30,7 +31,7 @@ function TermsLine({ collaboration }) {
       {!isOwn && matchReasons?.strength && (
         <Tag tone="primary" label={t(`match.${matchReasons.strength}`)} />
       )}
-    </View>
+    </SplitRow>
   );
 }
 
@@ -65,12 +66,12 @@ function OtherReasons({ reasons }) {
 function CardFooter({ collaboration: { owner, openSeats } }) {
   const { t } = useTranslation('discover');
   return (
-    <View className="-mb-3 flex-row items-center justify-between gap-2 border-t border-border pt-0.5">
+    <SplitRow className="-mb-3 gap-x-2 border-t border-border pt-0.5">
       <MemberByline member={owner} />
       <Text variant="caption" color="muted" className="shrink-0">
         {t('card.openSeats', { count: openSeats })}
       </Text>
-    </View>
+    </SplitRow>
   );
 }
 

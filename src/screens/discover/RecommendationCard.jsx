@@ -6,7 +6,9 @@ import { IconTile } from '../../components/display/IconTile';
 import { MemberByline } from '../../components/display/MemberRow';
 import { Text } from '../../components/display/Text';
 import { Card } from '../../components/layout/Card';
+import { SplitRow } from '../../components/layout/SplitRow';
 import { TYPE_STYLES } from '../../constants/collaborations';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { joinFacts } from '../../utils/facts';
 import { summarizeRecommendation, summarizeTerms } from './matchText';
 import { ReasonLine } from './ReasonLine';
@@ -15,7 +17,8 @@ import { useOpenCollaboration } from './useOpenCollaboration';
 function RoleButton({ recommendation, isCompact, children }) {
   const { id, role, collaboration, matchReasons } = recommendation;
   const openCollaboration = useOpenCollaboration();
-  const numberOfLines = isCompact ? 1 : 3;
+  const isLargeText = useIsLargeText();
+  const numberOfLines = isCompact && !isLargeText ? 1 : 3;
   const { skills, goals } = matchReasons;
   // One line holds two kinds of reason.
   const omitsInterests = isCompact && skills.length > 0 && goals.length > 0;
@@ -92,7 +95,7 @@ export function RecommendationCard({ recommendation, onDismiss }) {
           {terms}
         </Text>
       </RoleButton>
-      <View className="-mb-3 flex-row items-center justify-between gap-1 border-t border-border pt-0.5">
+      <SplitRow className="-mb-3 gap-x-1 border-t border-border pt-0.5">
         <MemberByline member={collaboration.owner} />
         <View className="-mr-2">
           <Button
@@ -102,7 +105,7 @@ export function RecommendationCard({ recommendation, onDismiss }) {
             onPress={() => onDismiss(id)}
           />
         </View>
-      </View>
+      </SplitRow>
     </Card>
   );
 }

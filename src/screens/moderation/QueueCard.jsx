@@ -84,9 +84,9 @@ export function QueueCard({ item }) {
       {item.reports.map(report => (
         <ReportRow key={report.id} report={report} />
       ))}
-      <View className="mt-1 flex-row gap-3">
+      <View className="mt-1 flex-row flex-wrap gap-3">
         {['dismiss', 'uphold'].map(decision => (
-          <View key={decision} className="flex-1">
+          <View key={decision} className="grow">
             <Button
               isCompact
               variant={decision === 'dismiss' ? 'secondary' : 'primary'}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Avatar } from '../../components/display/Avatar';
 import { Text } from '../../components/display/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { joinFacts } from '../../utils/facts';
 
 // Longer text would break inside words beside the avatar, so it goes below it.
@@ -10,7 +11,9 @@ const MAX_INLINE_DETAILS_LENGTH = 70;
 /** `children` is an optional icon button, at the end of the first line. */
 export function ProfileHeader({ member, children }) {
   const details = joinFacts(member.headline, member.city);
+  const isLargeText = useIsLargeText();
   const isInline =
+    !isLargeText &&
     member.displayName.length <= MAX_INLINE_NAME_LENGTH &&
     details.length <= MAX_INLINE_DETAILS_LENGTH;
   return (
