@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Chip, ChipGroup } from '../../components/controls/Chip';
 import { Notice } from '../../components/feedback/Notice';
@@ -46,9 +46,7 @@ export function ThreadFields({ submitLabel }) {
           label={t('form.title')}
           placeholder={t(`kinds.${kind}.titlePlaceholder`)}
           limits={LIMITS.ThreadCreate.title}
-          multiline
-          submitBehavior="blurAndSubmit"
-          style={styles.title}
+          isWrapping
         />
         <TextField
           name="body"
@@ -78,8 +76,3 @@ export function ThreadFields({ submitLabel }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // A long title wraps, without the minimum height of a body field.
-  title: { lineHeight: 21 },
-});

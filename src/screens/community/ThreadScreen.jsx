@@ -4,7 +4,10 @@ import { Keyboard } from 'react-native';
 import { useCurrentMember } from '../../api/currentMember';
 import { useAnswers, useCreateAnswer, useThread } from '../../api/threads';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { QueryState } from '../../components/feedback/QueryState';
+import {
+  hasUsableData,
+  QueryState,
+} from '../../components/feedback/QueryState';
 import { useToast } from '../../components/feedback/ToastProvider';
 import { Composer } from '../../components/forms/Composer';
 import { ScreenHeader } from '../../components/layout/Headers';
@@ -104,7 +107,7 @@ export function ThreadScreen({ navigation, route }) {
   const closeScreen = useCloseScreen();
   const threadQuery = useThread(threadId);
   const answersQuery = useAnswers(threadId);
-  const thread = threadQuery.error?.status === 404 ? null : threadQuery.data;
+  const thread = hasUsableData(threadQuery) ? threadQuery.data : null;
   const refetchAll = () =>
     Promise.all([threadQuery.refetch(), answersQuery.refetch()]);
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Text } from '../../components/display/Text';
-import { Notice } from '../../components/feedback/Notice';
+import { ErrorNotice, Notice } from '../../components/feedback/Notice';
 import { ScreenFooter } from '../../components/layout/Screen';
 import { useServices } from '../../services/ServicesContext';
 
@@ -23,7 +23,7 @@ function PlansNotice({ notice: { name, message, store } }) {
   const { t } = useTranslation('plans');
   const { billing } = useServices();
   if (message) {
-    return <Notice {...NOTICE_STYLES.failed} message={message} />;
+    return <ErrorNotice message={message} />;
   }
   const values = { store: t(`stores.${store ?? billing.store}`) };
   return (

@@ -5,7 +5,7 @@ import { useSetAvatar } from '../../api/account';
 import { useCurrentMember } from '../../api/currentMember';
 import { Button } from '../../components/controls/Button';
 import { Avatar } from '../../components/display/Avatar';
-import { Notice } from '../../components/feedback/Notice';
+import { ErrorNotice } from '../../components/feedback/Notice';
 import { useToast } from '../../components/feedback/ToastProvider';
 import { useServices } from '../../services/ServicesContext';
 
@@ -56,13 +56,7 @@ export function AvatarEditor() {
           />
         )}
       </View>
-      {change.error && (
-        <Notice
-          tone="error"
-          icon="alert-circle-outline"
-          message={change.error.message}
-        />
-      )}
+      {change.error && <ErrorNotice message={change.error.message} />}
     </View>
   );
 }

@@ -11,7 +11,7 @@ import { Button } from '../../components/controls/Button';
 import { Icon } from '../../components/display/Icon';
 import { Tag } from '../../components/display/Tag';
 import { Text } from '../../components/display/Text';
-import { Notice } from '../../components/feedback/Notice';
+import { ErrorNotice } from '../../components/feedback/Notice';
 import { QueryState } from '../../components/feedback/QueryState';
 import { useToast } from '../../components/feedback/ToastProvider';
 import { ScreenHeader, SectionHeader } from '../../components/layout/Headers';
@@ -62,13 +62,7 @@ function SendActions({ collaborationId, endorsements }) {
 
   return (
     <>
-      {send.error && (
-        <Notice
-          tone="error"
-          icon="alert-circle-outline"
-          message={send.error.message}
-        />
-      )}
+      {send.error && <ErrorNotice message={send.error.message} />}
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"

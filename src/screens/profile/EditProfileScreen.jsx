@@ -57,6 +57,7 @@ function ProfileFields() {
         label={t('fields.headline')}
         placeholder={t('onboarding:headlinePlaceholder')}
         limits={limits.headline}
+        isWrapping
       />
       <TextField
         name="bio"

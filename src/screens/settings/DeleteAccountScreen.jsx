@@ -8,7 +8,7 @@ import { SwitchRow } from '../../components/controls/SwitchRow';
 import { Icon } from '../../components/display/Icon';
 import { Text } from '../../components/display/Text';
 import { useConfirm } from '../../components/feedback/ConfirmProvider';
-import { Notice } from '../../components/feedback/Notice';
+import { ErrorNotice, Notice } from '../../components/feedback/Notice';
 import { useToast } from '../../components/feedback/ToastProvider';
 import { Card, RowGroup } from '../../components/layout/Card';
 import { PageTitle, ScreenHeader } from '../../components/layout/Headers';
@@ -91,13 +91,7 @@ export function DeleteAccountScreen() {
         />
       </ScreenBody>
       <ScreenFooter>
-        {deletion.error && (
-          <Notice
-            tone="error"
-            icon="alert-circle-outline"
-            message={deletion.error.message}
-          />
-        )}
+        {deletion.error && <ErrorNotice message={deletion.error.message} />}
         <Button
           variant="danger"
           label={t('deletion.submit')}

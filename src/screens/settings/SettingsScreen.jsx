@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { version } from '../../../package.json';
 import { fetchSupportEmail } from '../../api/account';
-import { useLogOut } from '../../api/auth';
 import {
   useCurrentMember,
   useUpdateCurrentMember,
@@ -14,7 +13,6 @@ import { SwitchRow } from '../../components/controls/SwitchRow';
 import { Avatar } from '../../components/display/Avatar';
 import { Icon } from '../../components/display/Icon';
 import { Text } from '../../components/display/Text';
-import { useConfirm } from '../../components/feedback/ConfirmProvider';
 import { useToast } from '../../components/feedback/ToastProvider';
 import { Card, RowGroup } from '../../components/layout/Card';
 import { ScreenHeader } from '../../components/layout/Headers';
@@ -22,6 +20,7 @@ import { Screen, ScreenBody } from '../../components/layout/Screen';
 import { useServices } from '../../services/ServicesContext';
 import { selectQueuedItemCount } from '../../store/offlineQueue';
 import { useTheme } from '../../theme/ThemeProvider';
+import { useSignOut } from '../auth/useSignOut';
 import { AccountGroup } from './AccountGroup';
 import { ActionRow, LinkRow, SettingsGroup } from './SettingsGroup';
 
@@ -102,34 +101,10 @@ function SupportRow() {
   );
 }
 
-function SignOutRow() {
-  const { t } = useTranslation('settings');
-  const count = useSelector(selectQueuedItemCount);
-  const confirmAction = useConfirm();
-  const logOut = useLogOut();
-
-  async function signOut() {
-    const maySignOut =
-      count === 0 ||
-      (await confirmAction({
-        title: t('signOut.title'),
-        message: t('signOut.message', { count }),
-        confirmLabel: t('signOut.confirm'),
-        isDestructive: true,
-      }));
-    if (maySignOut) {
-      logOut.mutate();
-    }
-  }
-
-  return (
-    <ListRow icon="logout" label={t('actions.signOut')} onPress={signOut} />
-  );
-}
-
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation('settings');
   const member = useCurrentMember();
+  const signOut = useSignOut();
   const unsentCount = useSelector(selectQueuedItemCount);
   return (
     <Screen>
@@ -197,7 +172,11 @@ export function SettingsScreen({ navigation }) {
           ))}
         </SettingsGroup>
         <RowGroup>
-          <SignOutRow />
+          <ListRow
+            icon="logout"
+            label={t('actions.signOut')}
+            onPress={signOut}
+          />
           <LinkRow
             to="DeleteAccount"
             icon="delete-outline"

@@ -65,6 +65,7 @@ export function MilestoneSheet({ milestone, onClose }) {
         label={t('fields.title')}
         placeholder={t('milestones.placeholder')}
         limits={LIMITS.MilestoneCreate.title}
+        isWrapping
       />
       <DateField
         name="dueDate"

@@ -94,6 +94,7 @@ export function TaskSheet({ task, team = [], onClose }) {
         name="title"
         label={t('fields.title')}
         limits={LIMITS.TaskUpdate.title}
+        isWrapping
       />
       <StateField />
       <AssigneeField team={team} />
