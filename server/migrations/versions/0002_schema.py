@@ -76,7 +76,6 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("trust_score BETWEEN 0 AND 1000", name=op.f("ck_members_trust_score")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
-        sa.UniqueConstraint("email", name=op.f("uq_members_email")),
     )
     op.create_index(
         "ix_members_skills",
@@ -87,6 +86,13 @@ def upgrade() -> None:
         postgresql_where=sa.text(
             "display_name IS NOT NULL AND suspended_at IS NULL AND deleted_at IS NULL"
         ),
+    )
+    op.create_index(
+        "uq_members_email",
+        "members",
+        ["email"],
+        unique=True,
+        postgresql_where=sa.text("email IS NOT NULL"),
     )
     op.create_table(
         "outgoing_mail",
@@ -1189,6 +1195,9 @@ def downgrade() -> None:
     op.drop_table("rate_limit_windows")
     op.drop_index(op.f("ix_outgoing_mail_next_attempt_at"), table_name="outgoing_mail")
     op.drop_table("outgoing_mail")
+    op.drop_index(
+        "uq_members_email", table_name="members", postgresql_where=sa.text("email IS NOT NULL")
+    )
     op.drop_index(
         "ix_members_skills",
         table_name="members",

@@ -42,6 +42,9 @@ class Member(Base):
     __tablename__ = "members"
     __table_args__ = (
         CheckConstraint("trust_score BETWEEN 0 AND 1000", name="trust_score"),
+        # Partial, so that no foreign key can use it. Clearing the address then needs no FOR UPDATE
+        # lock, which would deadlock with the insert of a row that references the member.
+        Index("uq_members_email", "email", unique=True, postgresql_where=text("email IS NOT NULL")),
         # Lets suggested members rank everyone from the index, without reading the wide rows.
         Index(
             "ix_members_skills",
@@ -55,7 +58,7 @@ class Member(Base):
 
     id: Mapped[PrimaryKey]
     # The sign-in identifier, in lower case. Null once the account is deleted.
-    email: Mapped[str | None] = mapped_column(unique=True)
+    email: Mapped[str | None]
     password_hash: Mapped[str | None]
 
     display_name: Mapped[str | None]

@@ -1,8 +1,11 @@
 """Each test commits an account deletion and a conflicting request in a fixed order."""
 
+import asyncio
+
 import pytest
 from sqlalchemy import select
 
+from teamwright.context import open_transaction
 from teamwright.members.models import Member
 from tests.support.applications import create_application, post_action
 from tests.support.collaborations import insert_collaboration
@@ -14,7 +17,7 @@ from tests.support.community import (
     upvote_post,
 )
 from tests.support.database import execute_statement
-from tests.support.races import send_behind_member_lock
+from tests.support.races import TIMEOUT_SECONDS, send_behind_member_lock
 
 
 @pytest.fixture
@@ -68,6 +71,16 @@ async def test_decision_on_the_member_is_refused(create_member, member, send_dur
     response = await send_during_deletion(send_decision(moderator, "uphold", "member", member.id))
 
     assert response.json()["code"] == "already_decided"
+
+
+async def test_deletion_does_not_wait_for_an_insert_that_references_the_member(context, member):
+    async with open_transaction(context) as db, asyncio.timeout(TIMEOUT_SECONDS):
+        # The lock that a foreign key check takes.
+        await db.execute(select(Member.id).with_for_update(read=True, key_share=True))
+
+        response = await member.client.delete("/members/me")
+
+    assert response.status_code == 204
 
 
 async def test_erasing_text_waits_for_an_acceptance(context, create_member, member):
