@@ -71,6 +71,8 @@ function ChoiceField({ name, hasLabel }) {
 function LocationField() {
   const { t } = useTranslation('discover');
   const { input } = useField('location');
+  // react-final-form resets a field to its initial value when it registers again.
+  useField('city', { subscription: {} });
   return (
     <View className="gap-3">
       <FieldFrame label={t('filters.location')}>

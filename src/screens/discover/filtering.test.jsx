@@ -113,6 +113,31 @@ test('"In a city" asks for a city when the field is empty', async () => {
   expect(screen.getByText("This can't be empty.")).toBeOnTheScreen();
 });
 
+test('a typed city survives a change of location', async () => {
+  const { server, user, press } = await renderDiscover();
+  await press('button', 'Filters');
+  await press('radio', 'In a city');
+  await user.paste(screen.getByLabelText('City'), 'Lund');
+  await press('radio', 'Anywhere');
+  await press('radio', 'In a city');
+
+  await press('button', 'Show results');
+
+  await waitForQuery(server, { city: 'Lund' });
+});
+
+test('an emptied city does not block another location', async () => {
+  const { server, user, press } = await renderDiscover();
+  await press('button', 'Filters');
+  await press('radio', 'In a city');
+  await user.clear(screen.getByLabelText('City'));
+  await press('radio', 'Remote');
+
+  await press('button', 'Show results');
+
+  await waitForQuery(server, { remote: true });
+});
+
 test('"Clear all" in the sheet removes the active filters', async () => {
   const { press } = await renderDiscover();
   await press('checkbox', 'Remote');
