@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { renderApp } from './renderApp';
 import { routes } from './routes/workspace';
+import { pressButton } from './userActions';
 import { buildMessage, WORKSPACE_PATH } from './workspaces';
 
 export function advanceTime(durationMs = 100) {
@@ -16,10 +17,6 @@ export async function openWorkspace(tab, options) {
   await screen.findAllByRole('tab');
   await advanceTime();
   return app;
-}
-
-export async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
 }
 
 export async function sendMessage(user, body) {

@@ -1,12 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { setBillingOutcome } from '../../../dev/fakeBilling';
 import { closeApp, renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 
 const RECEIPTS_ROUTE = 'POST /billing/receipts';
-
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
 
 const buyCreators = user => pressButton(user, /^Get Creators/);
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { HttpError } from '../../../dev/testing/HttpError';
 import { buildOwnMember } from '../../../dev/testing/members';
 import { closeApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 import {
   addTask,
   advanceTime,
@@ -9,7 +10,6 @@ import {
   getPayloads,
   getTexts,
   openWorkspace,
-  pressButton,
   sendMessage,
 } from '../../../dev/testing/workspaceActions';
 import { writeValue } from '../../services/storage';

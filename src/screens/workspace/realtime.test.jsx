@@ -4,6 +4,7 @@ import { FlatList } from 'react-native';
 import { HttpError } from '../../../dev/testing/HttpError';
 import { createInMemoryServer } from '../../../dev/testing/inMemoryServer';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 import {
   advanceTime,
   broadcastEvent,
@@ -12,7 +13,6 @@ import {
   getTexts,
   openWorkspace,
   postMessage,
-  pressButton,
   storeMessage,
 } from '../../../dev/testing/workspaceActions';
 import { buildTask, WORKSPACE_ID } from '../../../dev/testing/workspaces';

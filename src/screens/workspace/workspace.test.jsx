@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { createInMemoryServer } from '../../../dev/testing/inMemoryServer';
 import { buildOwnMember } from '../../../dev/testing/members';
 import { closeApp, renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/userActions';
 import {
   broadcastEvent,
   openWorkspace,
-  pressButton,
 } from '../../../dev/testing/workspaceActions';
 import {
   buildMessage,

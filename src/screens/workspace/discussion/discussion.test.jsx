@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildOwnMember } from '../../../../dev/testing/members';
 import { closeApp } from '../../../../dev/testing/renderApp';
+import { pressButton } from '../../../../dev/testing/userActions';
 import {
   advanceTime,
   broadcastEvent,
@@ -8,7 +9,6 @@ import {
   getTexts,
   openWorkspace,
   postMessage,
-  pressButton,
   sendMessage,
 } from '../../../../dev/testing/workspaceActions';
 import {

@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import {
-  openWorkspace,
-  pressButton,
-} from '../../../../dev/testing/workspaceActions';
+import { pressButton } from '../../../../dev/testing/userActions';
+import { openWorkspace } from '../../../../dev/testing/workspaceActions';
 import { buildOwnedState } from '../../../../dev/testing/workspaces';
 
 const openAsOwner = () =>

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../dev/testing/userActions';
 import {
   broadcastEvent,
   openWorkspace,
-  pressButton,
 } from '../../../../dev/testing/workspaceActions';
 import {
   buildMilestone,

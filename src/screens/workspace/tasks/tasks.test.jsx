@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildMember, buildOwnMember } from '../../../../dev/testing/members';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { pressButton } from '../../../../dev/testing/userActions';
 import {
   addTask,
   advanceTime,
@@ -8,7 +9,6 @@ import {
   getPayloads,
   getTexts,
   openWorkspace,
-  pressButton,
 } from '../../../../dev/testing/workspaceActions';
 import { buildTask, WORKSPACE_ID } from '../../../../dev/testing/workspaces';
 
