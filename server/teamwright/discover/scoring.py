@@ -55,7 +55,7 @@ def inline_integer(value: int) -> ColumnElement[int]:
 def count_shared_ids(
     ids: SQLColumnExpression[Any], viewer_ids: BindParameter[Any]
 ) -> ColumnElement[int]:
-    return func.icount(ids.op("&")(viewer_ids), type_=Integer)
+    return func.cardinality(ids.op("&")(viewer_ids), type_=Integer)
 
 
 def build_conditional_points(points: int, condition: ColumnElement[bool]) -> ColumnElement[int]:
@@ -73,8 +73,8 @@ def build_score(
 ) -> ColumnElement[int]:
     """The part of the score that Discover and recommendations have in common."""
     return (
-        SKILL_POINTS * skill_count
-        + INTEREST_POINTS * interest_count
+        inline_integer(SKILL_POINTS) * skill_count
+        + inline_integer(INTEREST_POINTS) * interest_count
         + build_conditional_points(LOCATION_POINTS, has_location_match)
     )
 
