@@ -7,12 +7,18 @@ from typing import Any, NamedTuple
 import jwt
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from sqlalchemy import JSON, ColumnElement, ScalarSelect, Uuid, bindparam, func, select
+from sqlalchemy import JSON, ColumnElement, ScalarSelect, Uuid, bindparam, func, select, true
 from sqlalchemy.orm import InstrumentedAttribute
 
 from teamwright.applications.models import Application, Invitation
 from teamwright.billing.models import Subscription
-from teamwright.collaborations.models import Collaboration, Membership, Milestone, Role
+from teamwright.collaborations.models import (
+    Collaboration,
+    Membership,
+    MembershipStatus,
+    Milestone,
+    Role,
+)
 from teamwright.community.models import Answer, Thread, Upvote
 from teamwright.context import Transaction
 from teamwright.database import get_current_time
@@ -48,7 +54,16 @@ class Section(NamedTuple):
     column: InstrumentedAttribute[Any]
     # Columns that describe another member.
     omitted_columns: frozenset[str] = frozenset()
+    row_filter: ColumnElement[bool] = true()
 
+
+MEMBER_ID = bindparam("member_id", type_=Uuid)
+OWNED_IDS = select(Collaboration.id).where(Collaboration.owner_id == MEMBER_ID)
+JOINED_IDS = select(Membership.collaboration_id).where(
+    Membership.member_id == MEMBER_ID, Membership.status == MembershipStatus.ACTIVE
+)
+# The team goes on editing a task after its creator or assignee has left.
+IS_TASK_VISIBLE = Task.collaboration_id.in_(OWNED_IDS.union_all(JOINED_IDS))
 
 SECTIONS = {
     "sessions": Section(Session.member_id),
@@ -60,8 +75,8 @@ SECTIONS = {
     "invitations": Section(Invitation.member_id),
     "savedCollaborations": Section(SavedCollaboration.member_id),
     "dismissedRecommendations": Section(Dismissal.member_id),
-    "createdTasks": Section(Task.creator_id),
-    "assignedTasks": Section(Task.assignee_id),
+    "createdTasks": Section(Task.creator_id, row_filter=IS_TASK_VISIBLE),
+    "assignedTasks": Section(Task.assignee_id, row_filter=IS_TASK_VISIBLE),
     "messages": Section(Message.author_id),
     "readMarkers": Section(ReadMarker.member_id),
     "seenCompletions": Section(CompletionView.member_id),
@@ -74,8 +89,6 @@ SECTIONS = {
     "notifications": Section(Notification.member_id),
     "reports": Section(Report.reporter_id, frozenset({"reviewer_id", "title", "body"})),
 }
-MEMBER_ID = bindparam("member_id", type_=Uuid)
-OWNED_IDS = select(Collaboration.id).where(Collaboration.owner_id == MEMBER_ID)
 OWNED_SECTIONS = {
     "roles": Section(Role.collaboration_id),
     "milestones": Section(Milestone.collaboration_id),
@@ -88,7 +101,7 @@ def select_json_rows(section: Section, condition: ColumnElement[bool]) -> Scalar
         for column in section.column.table.columns
         if column.name not in DERIVED_COLUMNS | section.omitted_columns
     ]
-    rows = select(*columns).where(condition).subquery()
+    rows = select(*columns).where(condition, section.row_filter).subquery()
     json_rows = func.coalesce(
         func.json_agg(rows.table_valued()), func.json_build_array(), type_=JSON
     )

@@ -3,6 +3,7 @@ from datetime import timedelta
 from teamwright.account.export import SECTIONS
 from teamwright.metadata import load_metadata
 from tests.support.clients import create_client
+from tests.support.collaborations import insert_collaboration
 from tests.support.member_data import PROFILE, WRITTEN_TEXT
 from tests.support.profiles import fetch_json
 
@@ -78,3 +79,18 @@ async def test_link_token_is_not_a_session_token(app, create_member):
     token = (await create_export_url(await create_member())).rpartition("/")[2]
 
     assert (await create_client(app, token).get("/members/me")).status_code == 401
+
+
+async def test_export_omits_the_tasks_of_a_workspace_that_the_member_left(
+    client, context, create_member
+):
+    member = await create_member()
+    collaboration = await insert_collaboration(context, await create_member(), members=[member])
+    path = f"/collaborations/{collaboration.id}"
+    task = {"clientId": "task", "title": "Draft the survey"}
+    (await member.client.post(f"{path}/tasks", json=task)).raise_for_status()
+    await member.client.post(f"{path}/leave")
+
+    content = await fetch_json(client, await create_export_url(member))
+
+    assert content["createdTasks"] == []
