@@ -4,6 +4,8 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useState } from 'react';
+import { createUuid } from '../utils/uuid';
 import { client } from './client';
 import { createListOptions, createQueryOptions } from './queryOptions';
 import { useResultsPlaceholder } from './useResultsPlaceholder';
@@ -73,16 +75,21 @@ function usePostMutation(mutationFn) {
 }
 
 export function useCreateThread() {
+  const [clientId] = useState(createUuid);
   return usePostMutation(
     /** @param {Schemas['ThreadCreate']} content */
-    content => client.post('/threads', content),
+    content => client.post('/threads', { ...content, clientId }),
   );
 }
 
 export function useCreateAnswer(threadId) {
-  return usePostMutation(body =>
-    client.post(`/threads/${threadId}/answers`, { body }),
-  );
+  // The id changes only after a success, so a retry repeats it.
+  const [clientId, setClientId] = useState(createUuid);
+  return usePostMutation(async body => {
+    const answer = await client.post(`/threads/${threadId}/answers`, { body, clientId });
+    setClientId(createUuid());
+    return answer;
+  });
 }
 
 export function useUpdatePost(post) {

@@ -7,7 +7,7 @@ from uuid import uuid4
 from dev.demo.dataset import DemoDataset, get_past_time, read_data_file
 from teamwright.community.counters import refresh_thread_counters
 from teamwright.community.models import Answer, Post, Thread, Upvote
-from teamwright.community.schemas import ThreadCreate
+from teamwright.community.schemas import ThreadContent
 from teamwright.community.threads import write_content
 from teamwright.context import Transaction
 from teamwright.database import get_current_time
@@ -71,7 +71,7 @@ async def load_community(db: Transaction, dataset: DemoDataset) -> None:
     data = read_data_file("community")
     for entry in data["threads"]:
         thread = Thread(created_at=get_past_time(entry["days_ago"]))
-        await write_content(db, thread, ThreadCreate.model_validate(entry))
+        await write_content(db, thread, ThreadContent.model_validate(entry))
         await add_post(db, dataset, thread, entry)
         for answer_entry in entry.get("answers", []):
             await add_answer(db, dataset, thread, answer_entry)

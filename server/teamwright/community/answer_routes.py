@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from teamwright.community import acceptance, answers, details, upvotes
 from teamwright.community.access import load_visible_thread, lock_visible_answer
-from teamwright.community.schemas import AnswerDetail, AnswerInput
+from teamwright.community.schemas import AnswerCreate, AnswerDetail, AnswerInput
 from teamwright.context import Database
 from teamwright.members.dependencies import CurrentMember
 from teamwright.pagination import Page, Paging
@@ -22,9 +22,9 @@ async def list_answers(
 
 @router.post("/threads/{thread_id}/answers", status_code=201)
 async def create_answer(
-    db: Database, member: CurrentMember, thread_id: UUID, content: AnswerInput
+    db: Database, member: CurrentMember, thread_id: UUID, content: AnswerCreate
 ) -> AnswerDetail:
-    thread, answer = await answers.create_answer(db, member, thread_id, content.body)
+    thread, answer = await answers.create_answer(db, member, thread_id, content)
     return await details.build_answer_detail(db, member, thread, answer)
 
 

@@ -1,5 +1,5 @@
 from datetime import timedelta
-from uuid import UUID
+from uuid import UUID, uuid4, uuid5
 
 from teamwright.community.acceptance import clear_acceptance
 from teamwright.community.access import (
@@ -10,6 +10,7 @@ from teamwright.community.access import (
 )
 from teamwright.community.counters import refresh_thread_counters
 from teamwright.community.models import Answer, Thread
+from teamwright.community.schemas import AnswerCreate
 from teamwright.community.upvotes import delete_upvotes
 from teamwright.context import Transaction
 from teamwright.database import get_current_time
@@ -24,12 +25,17 @@ ANSWERS_PER_MEMBER = RateLimit(
 
 
 async def create_answer(
-    db: Transaction, author: Member, thread_id: UUID, body: str
+    db: Transaction, author: Member, thread_id: UUID, content: AnswerCreate
 ) -> tuple[Thread, Answer]:
     await consume_rate_limit(db, ANSWERS_PER_MEMBER, author.id)
     thread = await load_visible_thread(db, author, thread_id, lock=True)
     require_not_hidden(thread)
-    answer = Answer(thread_id=thread.id, author_id=author.id, body=body)
+    client_id = content.client_id
+    answer_id = uuid5(author.id, f"{thread.id}:{client_id}") if client_id else uuid4()
+    if answer := await db.get(Answer, answer_id):
+        update_answer(author, answer, content.body)
+        return thread, answer
+    answer = Answer(id=answer_id, thread_id=thread.id, author_id=author.id, body=content.body)
     db.add(answer)
     await refresh_thread_counters(db, thread)
     await notify_members(

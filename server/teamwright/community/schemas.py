@@ -22,11 +22,20 @@ class ThreadSort(StrEnum):
     USEFUL = "useful"
 
 
-class ThreadCreate(Schema):
+PostClientId = Annotated[
+    UUID | None, Field(description="Repeating it updates the same post, so a retry is harmless.")
+]
+
+
+class ThreadContent(Schema):
     kind: ThreadKind
     title: ThreadTitle
     body: ThreadBody = ""
     tags: ThreadTags = Field(default_factory=list)
+
+
+class ThreadCreate(ThreadContent):
+    client_id: PostClientId = None
 
 
 class ThreadUpdate(Schema):
@@ -38,6 +47,10 @@ class ThreadUpdate(Schema):
 
 class AnswerInput(Schema):
     body: Annotated[str, Field(min_length=1, max_length=3000), MultiLine]
+
+
+class AnswerCreate(AnswerInput):
+    client_id: PostClientId = None
 
 
 class PostSummary(Schema):

@@ -1,10 +1,11 @@
 from datetime import timedelta
+from uuid import uuid4, uuid5
 
 from sqlalchemy import and_, bindparam, delete, exists, select
 
 from teamwright.community.access import require_author, require_not_removed
 from teamwright.community.models import Answer, Thread
-from teamwright.community.schemas import ThreadCreate, ThreadUpdate
+from teamwright.community.schemas import ThreadContent, ThreadCreate, ThreadUpdate
 from teamwright.community.upvotes import delete_upvotes
 from teamwright.context import Transaction
 from teamwright.database import get_current_time
@@ -22,15 +23,20 @@ THREADS_PER_MEMBER = RateLimit(
 IS_OTHER_ANSWER = and_(Answer.author_id != bindparam("thread_author_id"), ~Answer.removed)
 
 
-async def write_content(db: Transaction, thread: Thread, content: ThreadCreate) -> None:
+async def write_content(db: Transaction, thread: Thread, content: ThreadContent) -> None:
     thread.tag_ids, thread.tags = await resolve_tags(db, content.tags)
     thread.kind, thread.title, thread.body = content.kind, content.title, content.body
     thread.search_vector = build_search_vector([thread.title, thread.body, *thread.tags])
 
 
 async def create_thread(db: Transaction, author: Member, content: ThreadCreate) -> Thread:
+    # The rate limit's row lock also serializes concurrent retries.
     await consume_rate_limit(db, THREADS_PER_MEMBER, author.id)
-    thread = Thread(author_id=author.id)
+    thread_id = uuid5(author.id, str(content.client_id)) if content.client_id else uuid4()
+    if thread := await db.get(Thread, thread_id, with_for_update={"key_share": True}):
+        await update_thread(db, author, thread, ThreadUpdate.model_validate(content))
+        return thread
+    thread = Thread(id=thread_id, author_id=author.id)
     await write_content(db, thread, content)
     db.add(thread)
     await db.flush()
@@ -42,7 +48,7 @@ async def update_thread(
 ) -> None:
     require_author(thread, author)
     require_not_removed(thread)
-    current_content = ThreadCreate.model_validate(thread)
+    current_content = ThreadContent.model_validate(thread)
     content = current_content.model_copy(update=changes.model_dump(exclude_unset=True))
     if content != current_content:
         await write_content(db, thread, content)
