@@ -37,7 +37,6 @@ export function buildOwnMember(overrides) {
     },
     plan: 'free',
     planExpiresAt: null,
-    planLimits: { activeCollaborations: 2, pendingApplications: 5 },
     hasPassword: true,
     isOnboarded: true,
     isModerator: false,

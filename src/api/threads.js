@@ -86,7 +86,10 @@ export function useCreateAnswer(threadId) {
   // The id changes only after a success, so a retry repeats it.
   const [clientId, setClientId] = useState(createUuid);
   return usePostMutation(async body => {
-    const answer = await client.post(`/threads/${threadId}/answers`, { body, clientId });
+    const answer = await client.post(`/threads/${threadId}/answers`, {
+      body,
+      clientId,
+    });
     setClientId(createUuid());
     return answer;
   });

@@ -38,7 +38,7 @@ export const routes = {
     createPage(state.ownApplications),
   'GET /members/me/application-allowance': ({ state }) => ({
     pendingCount: state.ownApplications.filter(isPending).length,
-    limit: state.member.planLimits.pendingApplications,
+    limit: 5,
   }),
   'POST /roles/:roleId/applications': ({ state, params, body }) => {
     const id = `application-${state.ownApplications.length}`;

@@ -6,7 +6,6 @@ from pydantic import Field
 
 from teamwright.fields import CityName, Latitude, Longitude, MultiLine, SingleLine
 from teamwright.members.models import Goal, Plan, PrivacyField, Visibility
-from teamwright.members.plans import PlanLimits
 from teamwright.schemas import Schema, make_omittable
 from teamwright.tags.schemas import TagList, TagName
 
@@ -51,7 +50,6 @@ class OwnMember(Schema):
     privacy: dict[PrivacyField, Visibility]
     plan: Plan
     plan_expires_at: datetime | None
-    plan_limits: PlanLimits
     has_password: bool
     is_onboarded: bool
     is_moderator: bool

@@ -4,7 +4,7 @@ from teamwright.cities.service import resolve_city
 from teamwright.context import Transaction
 from teamwright.errors import InvalidInputError
 from teamwright.members.models import Member
-from teamwright.members.plans import get_effective_expiry, get_effective_plan, get_plan_limits
+from teamwright.members.plans import get_effective_expiry, get_effective_plan
 from teamwright.members.schemas import MemberUpdate, OwnMember
 from teamwright.members.visibility import STORED_PRIVACY, apply_privacy_defaults, get_avatar_url
 from teamwright.tags.service import resolve_tags
@@ -20,7 +20,6 @@ async def build_own_member(db: Transaction, member: Member) -> OwnMember:
         "privacy": apply_privacy_defaults(stored_privacy),
         "plan": get_effective_plan(member),
         "plan_expires_at": get_effective_expiry(member),
-        "plan_limits": get_plan_limits(member),
         "has_password": member.password_hash is not None,
     }
     stored_names = OwnMember.model_fields.keys() - derived_values.keys()

@@ -40,7 +40,7 @@ main > h2 { margin-top: 8px; }
   vector-effect: non-scaling-stroke;
 }
 .axis { display: flex; justify-content: space-between; }
-.figures { display: flex; flex-wrap: wrap; justify-content: space-around; gap: 8px; padding-inline: 8px; text-align: center; }
+.figures { display: flex; justify-content: space-around; gap: 4px; padding-inline: 4px; text-align: center; }
 .figures dt { font-size: 12px; }
 .figures div { display: flex; flex-direction: column-reverse; }
 .figures dd { font-size: 17px; font-weight: 600; }

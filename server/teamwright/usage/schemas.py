@@ -11,6 +11,7 @@ class UsageScreen(StrEnum):
 
     SIGN_IN = "SignIn"
     DISCOVER = "Discover"
+    RECOMMENDATIONS = "Recommendations"
     MY_COLLABORATIONS = "MyCollaborations"
     COMMUNITY = "Community"
     PROFILE = "Profile"
@@ -19,6 +20,7 @@ class UsageScreen(StrEnum):
     TO_REVIEW = "ToReview"
     SUGGESTED_MEMBERS = "SuggestedMembers"
     MY_TASKS = "MyTasks"
+    UNSENT = "Unsent"
     ACTIVITY = "Activity"
     THREAD = "Thread"
     NEW_THREAD = "NewThread"
