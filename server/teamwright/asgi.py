@@ -1,4 +1,4 @@
-"""The production entry point: `uvicorn teamwright.asgi:app --no-access-log`."""
+"""The production entry point: `uvicorn teamwright.asgi:app`."""
 
 from teamwright.billing.config import StoreSettings, create_receipt_verifiers
 from teamwright.config import Settings, SmtpSettings
