@@ -1,3 +1,4 @@
+from contextlib import AsyncExitStack
 from typing import cast
 
 from fastapi import APIRouter, Request
@@ -64,7 +65,11 @@ async def sign_in_demo_member(db: Database, body: DemoSignIn) -> SignInResponse:
 @disposable_router.post("/reset", status_code=204)
 async def reset_database(request: Request, body: Reset) -> None:
     context: AppContext = request.app.state.context
-    await delete_all_rows(context.engine)
+    async with AsyncExitStack() as connections:
+        # With one connection left in the pool, no earlier request can deadlock with the deletes.
+        for _ in range(context.settings.database_pool_size - 1):
+            await connections.enter_async_context(context.engine.connect())
+        await delete_all_rows(context.engine)
     cast(InMemoryMailer, context.services.mailer).mails.clear()
     if body.demo_data:
         await load_demo_data(context)
