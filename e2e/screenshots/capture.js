@@ -19,7 +19,7 @@ async function findSeriousViolations(page) {
 
 /**
  * Saves the page to screenshots/<scheme>-<width>/<name>.png in both schemes and
- * sizes, and fails the test on a serious accessibility violation.
+ * sizes, and fails the test on a serious accessibility violation in either scheme.
  */
 async function captureScreen(page, name) {
   for (const colorScheme of ['dark', 'light']) {
@@ -31,8 +31,10 @@ async function captureScreen(page, name) {
         path: `screenshots/${colorScheme}-${viewport.width}/${name}.png`,
       });
     }
+    expect
+      .soft(await findSeriousViolations(page), `${name}, ${colorScheme}`)
+      .toEqual([]);
   }
-  expect.soft(await findSeriousViolations(page), name).toEqual([]);
 }
 
 module.exports = { captureScreen };
