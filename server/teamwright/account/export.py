@@ -6,8 +6,7 @@ from typing import Any, NamedTuple
 
 import jwt
 from pydantic.alias_generators import to_camel
-from pydantic_core import to_json
-from sqlalchemy import JSON, ColumnElement, ScalarSelect, Uuid, bindparam, func, select, true
+from sqlalchemy import JSON, ColumnElement, ScalarSelect, Text, Uuid, bindparam, func, select, true
 from sqlalchemy.orm import InstrumentedAttribute
 
 from teamwright.applications.models import Application, Invitation
@@ -24,6 +23,7 @@ from teamwright.context import Transaction
 from teamwright.database import get_current_time
 from teamwright.discover.models import Dismissal, SavedCollaboration
 from teamwright.errors import NotFoundError
+from teamwright.json_rows import select_json_rows
 from teamwright.members.models import Block, Member, Session
 from teamwright.members.service import build_own_member
 from teamwright.members.sessions import (
@@ -95,30 +95,31 @@ OWNED_SECTIONS = {
 }
 
 
-def select_json_rows(section: Section, condition: ColumnElement[bool]) -> ScalarSelect[Any]:
+def select_section(section: Section, condition: ColumnElement[bool]) -> ScalarSelect[Any]:
     columns = [
         column.label(to_camel(column.name))
         for column in section.column.table.columns
         if column.name not in DERIVED_COLUMNS | section.omitted_columns
     ]
-    rows = select(*columns).where(condition, section.row_filter).subquery()
-    json_rows = func.coalesce(
-        func.json_agg(rows.table_valued()), func.json_build_array(), type_=JSON
-    )
-    return select(json_rows).scalar_subquery()
+    return select_json_rows(select(*columns).where(condition, section.row_filter))
 
 
 # One statement reads every section, so they are also consistent with each other.
 ALL_SECTIONS = select(
+    func.now().label("exportedAt"),
+    bindparam("own_member", type_=JSON).label("profile"),
+    bindparam("photo_url", type_=Text).label("photo"),
     *(
-        select_json_rows(section, section.column == MEMBER_ID).label(name)
+        select_section(section, section.column == MEMBER_ID).label(name)
         for name, section in SECTIONS.items()
     ),
     *(
-        select_json_rows(section, section.column.in_(OWNED_IDS)).label(name)
+        select_section(section, section.column.in_(OWNED_IDS)).label(name)
         for name, section in OWNED_SECTIONS.items()
     ),
-)
+).subquery()
+# PostgreSQL writes the file, with a line per record, so Python parses none of it.
+EXPORT_TEXT = select(func.row_to_json(ALL_SECTIONS.table_valued(), true()).cast(Text))
 
 
 async def create_export_token(db: Transaction, identity: Identity) -> str:
@@ -135,12 +136,11 @@ async def authenticate_export_token(db: Transaction, token: str) -> Member:
         raise NotFoundError("This link has expired. Tap Export my data again.") from error
 
 
-async def build_export(db: Transaction, member: Member) -> bytes:
+async def build_export(db: Transaction, member: Member) -> str:
     jpeg = await db.scalar(select(Avatar.jpeg).where(Avatar.member_id == member.id))
-    content: dict[str, Any] = {
-        "exportedAt": get_current_time(),
-        "profile": await build_own_member(db, member),
-        "photo": f"data:image/jpeg;base64,{base64.b64encode(jpeg).decode()}" if jpeg else None,
+    parameters = {
+        "member_id": member.id,
+        "own_member": (await build_own_member(db, member)).model_dump(mode="json"),
+        "photo_url": f"data:image/jpeg;base64,{base64.b64encode(jpeg).decode()}" if jpeg else None,
     }
-    content |= (await db.execute(ALL_SECTIONS, {"member_id": member.id})).one()._asdict()
-    return to_json(content, indent=2, fallback=str)
+    return (await db.scalars(EXPORT_TEXT, parameters)).one()
