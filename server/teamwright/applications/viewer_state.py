@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import and_, bindparam, exists, select
 
 from teamwright.applications.models import Application, Invitation
-from teamwright.applications.schemas import ApplicationSummary, RoleViewerState
+from teamwright.applications.schemas import RoleViewerState
 from teamwright.collaborations.models import Collaboration, Role
 from teamwright.context import Transaction
 from teamwright.members.models import Member
@@ -18,23 +18,19 @@ IS_UNANSWERED = and_(
         Application.created_at >= Invitation.created_at,
     ),
 )
-LATEST_APPLICATIONS = (
-    select(Application)
-    .where(
-        Application.collaboration_id == bindparam("collaboration_id"),
-        Application.member_id == bindparam("viewer_id"),
-    )
-    .distinct(Application.role_id)
-    .order_by(Application.role_id, Application.created_at.desc())
+IS_INVITED = exists().where(
+    Invitation.role_id == Role.id, Invitation.member_id == bindparam("viewer_id"), IS_UNANSWERED
 )
-INVITED_ROLE_IDS = (
-    select(Invitation.role_id)
-    .join(Role)
-    .where(
-        Role.collaboration_id == bindparam("collaboration_id"),
-        Invitation.member_id == bindparam("viewer_id"),
-        IS_UNANSWERED,
+ROLE_STATES = (
+    select(Role.id, Application, IS_INVITED.correlate(Role))
+    .select_from(Role)
+    .outerjoin(
+        Application,
+        (Application.role_id == Role.id) & (Application.member_id == bindparam("viewer_id")),
     )
+    .where(Role.collaboration_id == bindparam("collaboration_id"))
+    .distinct(Role.id)
+    .order_by(Role.id, Application.created_at.desc())
 )
 
 
@@ -47,8 +43,6 @@ async def load_viewer_state(
     if viewer.id == collaboration.owner_id:
         return states
     parameters = {"collaboration_id": collaboration.id, "viewer_id": viewer.id}
-    for application in await db.scalars(LATEST_APPLICATIONS, parameters):
-        states[application.role_id].application = ApplicationSummary.model_validate(application)
-    for role_id in await db.scalars(INVITED_ROLE_IDS, parameters):
-        states[role_id].is_invited = True
+    for role_id, application, is_invited in await db.execute(ROLE_STATES, parameters):
+        states[role_id] = RoleViewerState(application=application, is_invited=is_invited)
     return states

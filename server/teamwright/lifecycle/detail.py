@@ -1,9 +1,9 @@
 """Builds a collaboration as one viewer sees it."""
 
 from collections.abc import Sequence
-from typing import NamedTuple
 from uuid import UUID
 
+from pydantic import BaseModel
 from sqlalchemy import Uuid, bindparam, exists, func, select
 
 from teamwright.applications.counts import IS_PENDING
@@ -11,12 +11,13 @@ from teamwright.applications.models import Application
 from teamwright.applications.viewer_state import load_viewer_state
 from teamwright.collaborations.matching import compute_match_reasons
 from teamwright.collaborations.models import Collaboration, Membership, MembershipStatus, Role
-from teamwright.collaborations.roles import list_roles
+from teamwright.collaborations.roles import ROLES_BY_COLLABORATION
 from teamwright.collaborations.schemas import RoleSummary
 from teamwright.collaborations.sharing import get_share_url
 from teamwright.context import Transaction
 from teamwright.discover.models import SavedCollaboration
-from teamwright.lifecycle.milestones import list_milestones
+from teamwright.json_rows import select_json_rows
+from teamwright.lifecycle.milestones import MILESTONES_BY_COLLABORATION
 from teamwright.lifecycle.schemas import (
     CollaborationDetail,
     CollaborationFields,
@@ -36,9 +37,9 @@ VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 SEATS = (
     select(
         Membership.member_id,
-        Role.id,
-        Role.name,
-        Membership.member_id.in_(select_blocked_ids(VIEWER_ID)),
+        Membership.role_id,
+        Role.name.label("role_name"),
+        Membership.member_id.in_(select_blocked_ids(VIEWER_ID)).label("is_blocked"),
     )
     .join(Role)
     .where(
@@ -47,7 +48,10 @@ SEATS = (
     )
     .order_by(Membership.joined_at, Membership.id)
 )
-FIGURES = select(
+RELATED_ROWS = select(
+    select_json_rows(SEATS).label("seats"),
+    select_json_rows(ROLES_BY_COLLABORATION).label("roles"),
+    select_json_rows(MILESTONES_BY_COLLABORATION).label("milestones"),
     exists()
     .where(
         SavedCollaboration.member_id == VIEWER_ID,
@@ -66,11 +70,20 @@ FIGURES = select(
 )
 
 
-class Seat(NamedTuple):
+class Seat(BaseModel):
     member_id: UUID
     role_id: UUID
     role_name: str
     is_blocked: bool
+
+
+class RelatedRows(BaseModel):
+    seats: list[Seat]
+    roles: list[RoleSummary]
+    milestones: list[WorkspaceMilestone]
+    is_saved: bool
+    pending_application_count: int
+    owner_completed_count: int
 
 
 def get_viewer_relation(viewer_id: UUID, owner_id: UUID, seats: Sequence[Seat]) -> ViewerRelation:
@@ -96,44 +109,41 @@ def build_team(
     ]
 
 
-async def load_detail_roles(
+async def load_related_rows(
     db: Transaction, viewer: Member, collaboration: Collaboration
-) -> list[DetailRole]:
-    states = await load_viewer_state(db, viewer, collaboration)
-    return [
-        DetailRole(**dict(RoleSummary.model_validate(role)), **dict(states[role.id]))
-        for role in await list_roles(db, collaboration.id)
-    ]
-
-
-async def build_detail(
-    db: Transaction, viewer: Member, collaboration: Collaboration
-) -> CollaborationDetail:
+) -> RelatedRows:
     parameters = {
         "collaboration_id": collaboration.id,
         "viewer_id": viewer.id,
         "owner_id": collaboration.owner_id,
     }
-    seats = [Seat(*row) for row in await db.execute(SEATS, parameters)]
-    relation = get_viewer_relation(viewer.id, collaboration.owner_id, seats)
-    member_ids = [collaboration.owner_id, *(seat.member_id for seat in seats)]
+    await db.flush()
+    row = (await db.execute(RELATED_ROWS, parameters)).one()
+    return RelatedRows(**row._asdict())
+
+
+async def build_detail(
+    db: Transaction, viewer: Member, collaboration: Collaboration
+) -> CollaborationDetail:
+    related = await load_related_rows(db, viewer, collaboration)
+    relation = get_viewer_relation(viewer.id, collaboration.owner_id, related.seats)
+    member_ids = [collaboration.owner_id, *(seat.member_id for seat in related.seats)]
     profiles = await load_member_profiles(db, member_ids, viewer.id)
     owner = profiles[collaboration.owner_id]
-    roles = await load_detail_roles(db, viewer, collaboration)
-    milestones = await list_milestones(db, collaboration.id)
-    figures = (await db.execute(FIGURES, parameters)).one()
+    states = await load_viewer_state(db, viewer, collaboration)
+    roles = [DetailRole(**dict(role), **dict(states[role.id])) for role in related.roles]
     is_owner = relation is ViewerRelation.OWNER
     has_track_record = PrivacyField.COLLABORATIONS in owner.visible_fields
     return CollaborationDetail(
         **dict(CollaborationFields.model_validate(collaboration)),
         owner=owner,
-        owner_completed_count=figures.owner_completed_count if has_track_record else None,
+        owner_completed_count=related.owner_completed_count if has_track_record else None,
         roles=roles,
-        milestones=[WorkspaceMilestone.model_validate(milestone) for milestone in milestones],
-        team=build_team(seats, profiles, relation),
+        milestones=related.milestones,
+        team=build_team(related.seats, profiles, relation),
         viewer_relation=relation,
-        is_saved=figures.is_saved,
+        is_saved=related.is_saved,
         share_url=get_share_url(db.context.settings, collaboration.id),
         match_reasons=compute_match_reasons(viewer, collaboration, roles),
-        pending_application_count=figures.pending_application_count if is_owner else None,
+        pending_application_count=related.pending_application_count if is_owner else None,
     )
