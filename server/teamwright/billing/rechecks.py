@@ -55,7 +55,7 @@ async def apply_store_response(
     if reported and reported.product_id in PRODUCTS:
         owner_id = await find_buyer_id(db, reported) or stored.member_id
         await save_subscription(
-            db, stored.store, reported, owner_id=owner_id, requested_at=requested_at
+            db, stored.store, reported, stored, owner_id=owner_id, requested_at=requested_at
         )
         return
     stored.state = SubscriptionState.INACTIVE

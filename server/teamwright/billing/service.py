@@ -15,7 +15,6 @@ from teamwright.billing.subscriptions import (
     find_buyer_id,
     find_current_subscription,
     find_subscription,
-    is_member_deleted,
     lock_subscriptions,
     save_subscription,
 )
@@ -70,7 +69,9 @@ async def redeem_receipt(db: Transaction, member: Member, body: ReceiptSubmissio
     reported = await verify_with_store(db, body)
 
     await lock_subscriptions(db)
-    if await is_member_deleted(db, member.id):
+    # A deletion, or another request for the same receipt, can commit during the store's request.
+    await db.refresh(member)
+    if member.deleted_at:
         raise InvalidSessionError
     stored = await find_subscription(db, body.store, reported.external_id)
     owner_id = await find_buyer_id(db, reported) or (stored.member_id if stored else member.id)
@@ -82,10 +83,9 @@ async def redeem_receipt(db: Transaction, member: Member, body: ReceiptSubmissio
         )
     if reported.state is SubscriptionState.INACTIVE or (stored and stored.is_replaced):
         raise ConflictError("subscription_inactive", "This subscription isn't active any more.")
-    await save_subscription(db, body.store, reported, owner_id=member.id, requested_at=requested_at)
-    # A concurrent request for the same receipt may be the one that changed the plan.
-    await db.flush()
-    await db.refresh(member)
+    await save_subscription(
+        db, body.store, reported, stored, owner_id=member.id, requested_at=requested_at
+    )
 
 
 def describe_subscription(subscription: Subscription) -> SubscriptionDetail:

@@ -5,7 +5,7 @@ from datetime import datetime
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from teamwright.billing.models import Subscription
 from teamwright.billing.products import PRODUCTS
@@ -17,34 +17,38 @@ from teamwright.members.locking import lock_members
 from teamwright.members.models import Member, Plan
 from teamwright.stores import Store, StoreSubscription
 
+SUBSCRIPTIONS_LOCK = select(func.pg_advisory_xact_lock(func.hashtext("subscriptions")))
+SUBSCRIPTION_BY_EXTERNAL_ID = select(Subscription).where(
+    Subscription.store == bindparam("store"), Subscription.external_id == bindparam("external_id")
+)
+SUBSCRIPTIONS_BY_MEMBER = select(Subscription).where(
+    Subscription.member_id == bindparam("member_id")
+)
+
 
 async def lock_subscriptions(db: Transaction) -> None:
     """Serialize all subscription writes, which are rare and can span rows and members.
 
     Take this after the store has answered, and before `lock_members`.
     """
-    await db.execute(select(func.pg_advisory_xact_lock(func.hashtext("subscriptions"))))
+    await db.execute(SUBSCRIPTIONS_LOCK)
 
 
 async def find_subscription(db: Transaction, store: Store, external_id: str) -> Subscription | None:
-    result = await db.scalars(select(Subscription).filter_by(store=store, external_id=external_id))
-    return result.one_or_none()
+    parameters = {"store": store, "external_id": external_id}
+    return (await db.scalars(SUBSCRIPTION_BY_EXTERNAL_ID, parameters)).one_or_none()
 
 
 async def find_current_subscription(
     db: Transaction, member_id: UUID, now: datetime
 ) -> Subscription | None:
     """Return the subscription that grants the member's highest plan at `now`."""
-    subscriptions = await db.scalars(select(Subscription).filter_by(member_id=member_id))
+    subscriptions = await db.scalars(SUBSCRIPTIONS_BY_MEMBER, {"member_id": member_id})
     return max(
         (item for item in subscriptions if compute_access_end(item, now)),
         key=lambda item: (PRODUCTS[item.product_id].plan is Plan.PRO, item.expires_at),
         default=None,
     )
-
-
-async def is_member_deleted(db: Transaction, member_id: UUID) -> bool:
-    return await db.scalar(select(Member.deleted_at).filter_by(id=member_id)) is not None
 
 
 async def find_buyer_id(db: Transaction, reported: StoreSubscription) -> UUID | None:
@@ -56,7 +60,8 @@ async def find_buyer_id(db: Transaction, reported: StoreSubscription) -> UUID | 
         buyer_id = UUID(reported.account_token or "")
     except ValueError:
         return None
-    return None if await is_member_deleted(db, buyer_id) else buyer_id
+    buyer = await db.get(Member, buyer_id)
+    return None if buyer and buyer.deleted_at else buyer_id
 
 
 async def update_plans(db: Transaction, member_ids: Iterable[UUID]) -> None:
@@ -74,12 +79,15 @@ async def save_subscription(
     db: Transaction,
     store: Store,
     reported: StoreSubscription,
+    subscription: Subscription | None,
     *,
     owner_id: UUID,
     requested_at: datetime,
 ) -> None:
-    """Record the store's answer to a request made at `requested_at`. Needs `lock_subscriptions`."""
-    subscription = await find_subscription(db, store, reported.external_id)
+    """Record the store's answer to a request made at `requested_at`.
+
+    `subscription` is the stored row, if there is one, read after `lock_subscriptions`.
+    """
     if subscription is None:
         subscription = Subscription(store=store, external_id=reported.external_id)
         subscription.member_id = owner_id

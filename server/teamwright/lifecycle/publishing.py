@@ -3,13 +3,17 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from teamwright.collaborations.models import ACTIVE_STATUSES, Collaboration, Role
 from teamwright.context import Transaction
 from teamwright.errors import InvalidInputError
 from teamwright.members.locking import lock_members
 from teamwright.members.plans import PlanLimitError, get_plan_limits
+
+ACTIVE_COUNT = select(func.count()).where(
+    Collaboration.owner_id == bindparam("owner_id"), Collaboration.status.in_(ACTIVE_STATUSES)
+)
 
 
 def check_publishable(collaboration: Collaboration, roles: Sequence[Role]) -> None:
@@ -27,11 +31,7 @@ def check_publishable(collaboration: Collaboration, roles: Sequence[Role]) -> No
 
 
 async def count_active_collaborations(db: Transaction, owner_id: UUID) -> int:
-    result = await db.execute(
-        select(func.count()).where(
-            Collaboration.owner_id == owner_id, Collaboration.status.in_(ACTIVE_STATUSES)
-        )
-    )
+    result = await db.execute(ACTIVE_COUNT, {"owner_id": owner_id})
     return result.scalar_one()
 
 
