@@ -2,8 +2,9 @@ import { launchImageLibrary } from 'react-native-image-picker';
 
 const PICKER_OPTIONS = {
   mediaType: 'photo',
-  maxWidth: 1600,
-  maxHeight: 1600,
+  // The server keeps a 320-pixel square, which a photo as wide as 3:1 still fills.
+  maxWidth: 960,
+  maxHeight: 960,
   // The server does not read HEIC. These two options make both platforms re-encode it as JPEG.
   assetRepresentationMode: 'compatible',
   quality: 0.9,

@@ -34,7 +34,7 @@ def crop_upright_square(photo: bytes) -> Image.Image:
         # Resizing takes twice as long with an alpha channel.
         mode = "RGBA" if image.has_transparency_data else "RGB"
         upright = ImageOps.exif_transpose(image).convert(mode)
-        return ImageOps.fit(upright, AVATAR_SIZE).convert("RGBA")
+        return ImageOps.fit(upright, AVATAR_SIZE)
 
 
 def encode_avatar(photo: bytes) -> bytes:
@@ -47,7 +47,7 @@ def encode_avatar(photo: bytes) -> bytes:
         raise InvalidInputError(NOT_AN_IMAGE) from error
     # Only pixels reach the new image, so no EXIF, XMP or comment does.
     avatar = Image.new("RGB", AVATAR_SIZE, "white")
-    avatar.paste(square, mask=square)
+    avatar.paste(square, mask=square if square.mode == "RGBA" else None)
     output = BytesIO()
     avatar.save(output, "JPEG", quality=JPEG_QUALITY, optimize=True)
     return output.getvalue()
