@@ -14,6 +14,10 @@ from teamwright.members.models import Member
 ROLE_BY_ID = (
     select(Role).where(Role.id == bindparam("role_id")).execution_options(populate_existing=True)
 )
+APPLICATION_BY_ID = select(Application).where(Application.id == bindparam("application_id"))
+LOCKED_APPLICATION = APPLICATION_BY_ID.with_for_update(key_share=True).execution_options(
+    populate_existing=True
+)
 
 
 class ApplicationNotFoundError(NotFoundError):
@@ -38,14 +42,15 @@ async def load_owned_role(
 
 
 async def load_application(db: Transaction, application_id: UUID) -> Application:
-    application = await db.get(Application, application_id)
+    application = (await db.scalars(APPLICATION_BY_ID, {"application_id": application_id})).first()
     if application is None:
         raise ApplicationNotFoundError
     return application
 
 
 async def lock_pending_application(db: Transaction, application: Application) -> None:
-    await db.refresh(application, with_for_update={"key_share": True})
+    """Lock and reload `application`, and raise if it is no longer pending."""
+    (await db.scalars(LOCKED_APPLICATION, {"application_id": application.id})).one()
     if application.status is not ApplicationStatus.PENDING:
         message = f"This application was already {application.status}."
         raise ConflictError("application_not_pending", message)

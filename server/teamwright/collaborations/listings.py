@@ -23,14 +23,26 @@ from teamwright.search import build_search_vector
 # Fills the rows of `Listing.role_skill_ids` to one length. No tag has this id.
 PADDING_ID = 0
 
-# Each sets the columns that its parameters name.
+# Each update sets the columns that its parameters name.
 LISTING_UPDATES = {
     table: update(table)
     .where(table.collaboration_id == bindparam("listed_id"))
     .returning(table.collaboration_id)
-    .execution_options(synchronize_session=False)
+    .execution_options(dml_strategy="core_only")
     for table in LISTING_TABLES
 }
+OWNER_UPDATES = [
+    update(table)
+    .where(table.owner_id == bindparam("member_id"))
+    .execution_options(dml_strategy="core_only")
+    for table in LISTING_TABLES
+]
+LISTING_DELETES = [
+    delete(table)
+    .where(table.collaboration_id == bindparam("listed_id"))
+    .execution_options(dml_strategy="core_only")
+    for table in LISTING_TABLES
+]
 
 
 def build_role_skill_matrix(roles: Sequence[Role]) -> list[list[int]]:
@@ -84,8 +96,8 @@ async def refresh_listing(db: Transaction, collaboration: Collaboration) -> None
     The caller holds the collaboration's lock, so no other transaction inserts its listing.
     """
     if collaboration.status is not CollaborationStatus.OPEN or collaboration.hidden:
-        for table in LISTING_TABLES:
-            await db.execute(delete(table).where(table.collaboration_id == collaboration.id))
+        for statement in LISTING_DELETES:
+            await db.execute(statement, {"listed_id": collaboration.id})
         return
     roles = await list_roles(db, collaboration.id)
     for table, columns in build_collaboration_columns(collaboration, roles).items():
@@ -98,5 +110,5 @@ async def refresh_listing(db: Transaction, collaboration: Collaboration) -> None
 async def refresh_owner_listings(db: AsyncSession, owner_id: UUID) -> None:
     """Call this after the owner's plan or suspension changes. A plan's expiry needs no call."""
     owner_columns = build_owner_columns(await db.get_one(Member, owner_id))
-    for table in LISTING_TABLES:
-        await db.execute(update(table).where(table.owner_id == owner_id).values(owner_columns))
+    for statement in OWNER_UPDATES:
+        await db.execute(statement, owner_columns | {"member_id": owner_id})

@@ -1,8 +1,9 @@
 """Ends memberships. The caller holds the collaboration's row lock."""
 
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from teamwright.collaborations.access import require_active_status
 from teamwright.collaborations.listings import refresh_listing
@@ -18,32 +19,40 @@ from teamwright.realtime.events import (
 )
 from teamwright.workspace.tasks import unassign_open_tasks
 
-
-async def find_active_membership(
-    db: Transaction, collaboration_id: UUID, member_id: UUID
-) -> Membership | None:
-    memberships = await db.scalars(
-        select(Membership).where(
-            Membership.collaboration_id == collaboration_id,
-            Membership.member_id == member_id,
-            Membership.status == MembershipStatus.ACTIVE,
-        )
+ACTIVE_SEAT = (
+    select(Membership, Role)
+    .join(Role)
+    .where(
+        Membership.collaboration_id == bindparam("collaboration_id"),
+        Membership.member_id == bindparam("member_id"),
+        Membership.status == MembershipStatus.ACTIVE,
     )
-    return memberships.one_or_none()
+    .execution_options(populate_existing=True)
+)
+
+
+class Seat(NamedTuple):
+    membership: Membership
+    role: Role
+
+
+async def find_seat(db: Transaction, collaboration_id: UUID, member_id: UUID) -> Seat | None:
+    parameters = {"collaboration_id": collaboration_id, "member_id": member_id}
+    row = (await db.execute(ACTIVE_SEAT, parameters)).one_or_none()
+    return Seat(*row) if row else None
 
 
 async def end_membership(
-    db: Transaction, collaboration: Collaboration, membership: Membership, status: MembershipStatus
-) -> Role:
-    """Free the seat and close the workspace to the member. Return the seat's role."""
+    db: Transaction, collaboration: Collaboration, seat: Seat, status: MembershipStatus
+) -> None:
+    """Free the seat and close the workspace to the member."""
+    membership, role = seat
     membership.status = status
-    role = await db.get_one(Role, membership.role_id, populate_existing=True)
     role.filled -= 1
     await unassign_open_tasks(db, collaboration.id, membership.member_id)
     await refresh_listing(db, collaboration)
     await remove_from_collaboration_room(db, collaboration.id, membership.member_id)
     broadcast_collaboration_change(db, collaboration.id)
-    return role
 
 
 async def leave_collaboration(
@@ -52,18 +61,18 @@ async def leave_collaboration(
     if member.id == collaboration.owner_id:
         message = "You own this collaboration, so you can't leave it. Cancel it instead."
         raise ForbiddenError("owner_cannot_leave", message)
-    membership = await find_active_membership(db, collaboration.id, member.id)
-    if membership is None:
+    seat = await find_seat(db, collaboration.id, member.id)
+    if seat is None:
         raise ForbiddenError("not_a_member", "You aren't on this team.")
     require_active_status(collaboration)
-    role = await end_membership(db, collaboration, membership, MembershipStatus.LEFT)
+    await end_membership(db, collaboration, seat, MembershipStatus.LEFT)
     await notify_members(
         db,
         [collaboration.owner_id],
         NotificationKind.MEMBER_LEFT,
         collaboration,
         actor=member,
-        detail=role.name,
+        detail=seat.role.name,
     )
 
 
@@ -74,10 +83,10 @@ async def remove_member(
     if member_id == owner.id:
         message = "You own this collaboration, so you can't be removed. Cancel it instead."
         raise ConflictError("owner_cannot_leave", message)
-    membership = await find_active_membership(db, collaboration.id, member_id)
-    if membership is None:
+    seat = await find_seat(db, collaboration.id, member_id)
+    if seat is None:
         raise NotFoundError("This member isn't on the team.")
-    role = await end_membership(db, collaboration, membership, MembershipStatus.REMOVED)
+    await end_membership(db, collaboration, seat, MembershipStatus.REMOVED)
     await notify_members(
-        db, [member_id], NotificationKind.REMOVED, collaboration, actor=owner, detail=role.name
+        db, [member_id], NotificationKind.REMOVED, collaboration, actor=owner, detail=seat.role.name
     )

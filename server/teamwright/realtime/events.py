@@ -4,11 +4,15 @@ from collections.abc import Sequence
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from teamwright.context import Transaction
 from teamwright.realtime.models import SocketConnection
 from teamwright.schemas import Schema
+
+MEMBER_SOCKET_IDS = select(SocketConnection.socket_id).where(
+    SocketConnection.member_id == bindparam("member_id")
+)
 
 
 class CollaborationEvent(Schema):
@@ -41,10 +45,7 @@ async def remove_from_collaboration_room(
     db: Transaction, collaboration_id: UUID, member_id: UUID
 ) -> None:
     room = get_collaboration_room(collaboration_id)
-    socket_ids = await db.scalars(
-        select(SocketConnection.socket_id).where(SocketConnection.member_id == member_id)
-    )
-    for socket_id in socket_ids:
+    for socket_id in await db.scalars(MEMBER_SOCKET_IDS, {"member_id": member_id}):
         db.commit_callbacks.append(partial(db.context.socket_server.leave_room, socket_id, room))
     payload = CollaborationEvent(collaboration_id=collaboration_id)
     broadcast_event(db, get_member_room(member_id), "collaboration:changed", payload)

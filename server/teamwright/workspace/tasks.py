@@ -29,6 +29,19 @@ REFERENCE_BY_ID = select(Task.collaboration_id, Task.client_id).where(
 )
 TASK_BY_REFERENCE = select(Task).where(IS_IN_WORKSPACE, Task.client_id == bindparam("client_id"))
 TASK_COUNT = select(func.count()).where(IS_IN_WORKSPACE, Task.deleted_at.is_(None))
+CHANGE_BY_ID = select(TaskChange.change_id).where(
+    TaskChange.task_id == bindparam("task_id"), TaskChange.change_id == bindparam("change_id")
+)
+UNASSIGN_OPEN_TASKS = (
+    update(Task)
+    .where(
+        Task.collaboration_id == bindparam("workspace_id"),
+        Task.assignee_id == bindparam("member_id"),
+        IS_OPEN,
+    )
+    .values(assignee_id=None, version=Task.version + 1)
+    .execution_options(synchronize_session=False)
+)
 
 
 class TaskNotFoundError(NotFoundError):
@@ -60,7 +73,8 @@ async def transfer_points(
     earner_id = get_earner_id(task)
     if earner_id == previous_earner_id:
         return
-    await lock_members(db, filter(None, [previous_earner_id, earner_id]))
+    if previous_earner_id and earner_id:
+        await lock_members(db, [previous_earner_id, earner_id])
     if previous_earner_id:
         await revoke_points(db, TrustEventKind.TASK_DONE, task.id)
     if earner_id and len(team_ids) > 1:
@@ -73,10 +87,10 @@ async def apply_changes(
     db: Transaction,
     actor: Member,
     collaboration: Collaboration,
+    team_ids: list[UUID],
     task: Task,
     changes: dict[str, Any],
 ) -> None:
-    team_ids = await list_team_ids(db, collaboration)
     previous_assignee_id, previous_earner_id = task.assignee_id, get_earner_id(task)
     if changes.get("assignee_id") not in (None, previous_assignee_id, *team_ids):
         raise InvalidInputError({"assigneeId": "Choose someone who is on the team."})
@@ -116,7 +130,8 @@ async def add_task(db: Transaction, creator: Member, upsert: TaskUpsert) -> Task
 
 
 async def is_replay(db: Transaction, task: Task, change_id: str | None) -> bool:
-    return change_id is None or await db.get(TaskChange, (task.id, change_id)) is not None
+    parameters = {"task_id": task.id, "change_id": change_id}
+    return change_id is None or await db.scalar(CHANGE_BY_ID, parameters) is not None
 
 
 async def broadcast_task(db: Transaction, task: Task) -> WorkspaceTask:
@@ -136,6 +151,7 @@ async def upsert_task(db: Transaction, member: Member, upsert: TaskUpsert) -> Wo
         return await describe_task(db, task)
 
     require_active_status(collaboration)
+    team_ids = await list_team_ids(db, collaboration)
     if task is None:
         task = await add_task(db, member, upsert)
     elif task.deleted_at:
@@ -147,7 +163,7 @@ async def upsert_task(db: Transaction, member: Member, upsert: TaskUpsert) -> Wo
     changes = upsert.model_dump(
         include=set(TaskUpdate.model_fields), exclude_unset=True, by_alias=False
     )
-    await apply_changes(db, member, collaboration, task, changes)
+    await apply_changes(db, member, collaboration, team_ids, task, changes)
     return await broadcast_task(db, task)
 
 
@@ -169,8 +185,5 @@ async def delete_task(db: Transaction, member: Member, reference: TaskReference)
 
 async def unassign_open_tasks(db: Transaction, collaboration_id: UUID, member_id: UUID) -> None:
     """The caller holds the collaboration's lock and calls `broadcast_collaboration_change`."""
-    await db.execute(
-        update(Task)
-        .where(Task.collaboration_id == collaboration_id, Task.assignee_id == member_id, IS_OPEN)
-        .values(assignee_id=None, version=Task.version + 1)
-    )
+    parameters = {"workspace_id": collaboration_id, "member_id": member_id}
+    await db.execute(UNASSIGN_OPEN_TASKS, parameters)
