@@ -5,10 +5,19 @@ import {
 } from '../../../../dev/testing/collaborations';
 import { closeApp, renderApp } from '../../../../dev/testing/renderApp';
 import { pressButton } from '../../../../dev/testing/userActions';
+import {
+  advanceTime,
+  broadcastEvent,
+} from '../../../../dev/testing/workspaceActions';
+import {
+  buildMessage,
+  buildTask,
+  WORKSPACE_ID,
+} from '../../../../dev/testing/workspaces';
 
 const PATH = 'collaborations';
 const HEAT_STUDY = buildMyCollaboration({
-  id: 'heat',
+  id: WORKSPACE_ID,
   title: 'Urban heat study',
   status: 'in_progress',
   roleName: 'Data analyst',
@@ -47,6 +56,46 @@ test('a collaboration in progress shows its tasks and unread messages', async ()
   expect(await screen.findByText('9 of 14 tasks')).toBeOnTheScreen();
   expect(screen.getByText('5 unread')).toBeOnTheScreen();
 });
+
+test.each([
+  {
+    event: 'message:new',
+    payload: buildMessage({ sequence: 6 }),
+    changes: { workspace: { ...HEAT_STUDY.workspace, unreadCount: 6 } },
+    expectedText: '6 unread',
+  },
+  {
+    event: 'task:changed',
+    payload: buildTask({ title: 'Map the shade', state: 'done' }),
+    changes: { workspace: { ...HEAT_STUDY.workspace, doneTaskCount: 10 } },
+    expectedText: '10 of 14 tasks',
+  },
+  {
+    event: 'collaboration:changed',
+    payload: { collaborationId: WORKSPACE_ID },
+    changes: { filled: 3 },
+    expectedText: /3 of 5 seats filled/,
+  },
+  {
+    event: 'notification:new',
+    payload: { kind: 'application_received' },
+    changes: { pendingApplicationCount: 1 },
+    expectedText: '1 applicant to review',
+  },
+])(
+  'a card updates its count on $event',
+  async ({ event, payload, changes, expectedText }) => {
+    const { server } = await renderTab({ owned: [HEAT_STUDY] });
+    await screen.findByText(HEAT_STUDY.title);
+    // The refetches on focus and on connect must end before the server's data changes.
+    await advanceTime();
+    server.state.myCollaborations.owned = [{ ...HEAT_STUDY, ...changes }];
+
+    await broadcastEvent(server, event, payload);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 test('the tiles and segments show their counts', async () => {
   await renderTab({
