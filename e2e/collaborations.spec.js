@@ -102,6 +102,33 @@ test('an edit keeps a milestone that was ticked while the form was open', async 
   });
 });
 
+test('two open forms each keep the role that the other added', async ({
+  openApp,
+}) => {
+  const owner = await createMember();
+  const { id } = await publishCollaboration(owner, {
+    roles: [{ name: 'Designer' }],
+  });
+  const pages = [];
+  for (const name of ['Writer', 'Tester']) {
+    const page = await openApp(owner, `/collaborations/${id}`);
+    await pressButton(page, 'Edit');
+    await pressButton(page, 'Next');
+    await pressButton(page, 'Add another role');
+    await getField(page, 'Role').fill(name);
+    pages.push(page);
+  }
+
+  for (const page of pages) {
+    await pressButton(page, 'Save');
+    await page.getByText('Changes saved').waitFor();
+  }
+
+  expect(await owner.api.get(`/collaborations/${id}`)).toMatchObject({
+    roles: [{ name: 'Designer' }, { name: 'Tester' }, { name: 'Writer' }],
+  });
+});
+
 test('a due date is the same day at both ends of the time zones', async ({
   openApp,
 }) => {

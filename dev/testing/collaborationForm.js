@@ -22,11 +22,16 @@ export async function fillFirstStep(user) {
   await user.paste(screen.getByLabelText('What you need'), 'A simple app.');
 }
 
+/** Presses Next from the first step. */
+export async function advanceToStep(user, stepNumber) {
+  for (let step = 1; step < stepNumber; step++) {
+    await pressButton(user, 'Next');
+  }
+}
+
 /** Fills the form from the project template, up to its last step. */
 export async function fillWithTemplate(user) {
   await fillFirstStep(user);
   await pressButton(user, 'Use template');
-  for (let step = 1; step < 4; step++) {
-    await pressButton(user, 'Next');
-  }
+  await advanceToStep(user, 4);
 }

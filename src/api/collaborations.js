@@ -21,14 +21,6 @@ export function getCollaborationPath(id) {
   return `/collaborations/${encodeURIComponent(id)}`;
 }
 
-/**
- * Bypasses the query cache, and rejects at once when offline.
- * @returns {Promise<Schemas['CollaborationDetail']>}
- */
-export function fetchCollaboration(id) {
-  return client.get(getCollaborationPath(id));
-}
-
 /** `data` is a `Schemas['CollaborationDetail']`. Without an `id`, nothing is requested. */
 export function useCollaboration(id) {
   return useQuery({

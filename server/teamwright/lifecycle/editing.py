@@ -13,9 +13,9 @@ from teamwright.context import Transaction
 from teamwright.database import get_current_time
 from teamwright.errors import ConflictError, InvalidInputError
 from teamwright.lifecycle.inputs import CollaborationCreate, CollaborationUpdate
-from teamwright.lifecycle.milestones import replace_milestones
+from teamwright.lifecycle.milestones import merge_milestones
 from teamwright.lifecycle.publishing import check_publishable
-from teamwright.lifecycle.roles import replace_roles
+from teamwright.lifecycle.roles import merge_roles
 from teamwright.realtime.events import broadcast_collaboration_change
 from teamwright.tags.service import find_or_create_tags, get_tags
 
@@ -49,9 +49,9 @@ async def apply_changes(
     collaboration.updated_at = get_current_time()
 
     if "roles" in changed_fields:
-        await replace_roles(db, collaboration, changes.roles, tags_by_key)
+        await merge_roles(db, collaboration, changes, tags_by_key)
     if "milestones" in changed_fields:
-        await replace_milestones(db, collaboration, changes.milestones)
+        await merge_milestones(db, collaboration, changes)
 
 
 async def create_draft(

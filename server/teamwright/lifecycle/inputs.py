@@ -32,8 +32,12 @@ class PlannedMilestone(Schema):
     due_date: CalendarDate
 
 
+RoleList = Annotated[list[RoleInput], Field(max_length=MAX_ROLES)]
+MilestoneList = Annotated[list[PlannedMilestone], Field(max_length=MAX_MILESTONES)]
+
+
 class CollaborationUpdate(Schema):
-    """An absent field keeps its value. `roles` and `milestones` replace the whole list."""
+    """An absent field keeps its value."""
 
     title: Title = make_omittable()
     type: CollaborationType | None = None
@@ -45,9 +49,15 @@ class CollaborationUpdate(Schema):
     terms_note: Annotated[str, Field(max_length=1000), MultiLine] | None = None
     start_date: CalendarDate | None = None
     target_end_date: CalendarDate | None = None
-    roles: Annotated[list[RoleInput], Field(max_length=MAX_ROLES)] = Field(default_factory=list)
-    milestones: Annotated[list[PlannedMilestone], Field(max_length=MAX_MILESTONES)] = Field(
-        default_factory=list
+    roles: RoleList = Field(default_factory=list)
+    base_roles: RoleList | None = Field(
+        None,
+        description="The roles that the edit started from. Only their differences from `roles`"
+        " are applied. Without it, `roles` replaces the whole list.",
+    )
+    milestones: MilestoneList = Field(default_factory=list)
+    base_milestones: MilestoneList | None = Field(
+        None, description="The same as `baseRoles`, for `milestones`."
     )
 
 

@@ -1,12 +1,13 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
 from teamwright.collaborations.models import Collaboration, Milestone
 from teamwright.context import Transaction
-from teamwright.lifecycle.inputs import PlannedMilestone
-from teamwright.workspace.milestones import MILESTONE_ORDER
+from teamwright.errors import InvalidInputError
+from teamwright.lifecycle.inputs import CollaborationUpdate
+from teamwright.lifecycle.row_diff import diff_rows
+from teamwright.workspace.milestones import MAX_MILESTONES, MILESTONE_ORDER
 
 MILESTONES_BY_COLLABORATION = (
     select(Milestone)
@@ -22,18 +23,23 @@ async def list_milestones(db: Transaction, collaboration_id: UUID) -> list[Miles
     return list(milestones)
 
 
-async def replace_milestones(
-    db: Transaction, collaboration: Collaboration, inputs: Sequence[PlannedMilestone]
+async def merge_milestones(
+    db: Transaction, collaboration: Collaboration, changes: CollaborationUpdate
 ) -> None:
-    """Make the milestones equal `inputs`. A milestone named by `id` keeps its `done` state."""
-    remaining_milestones = {
-        milestone.id: milestone for milestone in await list_milestones(db, collaboration.id)
-    }
-    for fields in inputs:
-        milestone = remaining_milestones.pop(fields.id, None) if fields.id else None
-        milestone = milestone or Milestone(collaboration_id=collaboration.id)
-        milestone.title = fields.title
-        milestone.due_date = fields.due_date
+    """Apply `changes.milestones`. A stored milestone keeps its `done` state."""
+    milestones = {row.id: row for row in await list_milestones(db, collaboration.id)}
+    diff = diff_rows(collaboration.id, milestones, changes.base_milestones, changes.milestones)
+    if diff.row_count > MAX_MILESTONES:
+        message = (
+            f"With those added since you opened this form, there would be {diff.row_count}"
+            f" milestones. The limit is {MAX_MILESTONES}."
+        )
+        raise InvalidInputError({"milestones": message})
+    for edit in diff.edits:
+        milestone = milestones.get(edit.stored_id)
+        milestone = milestone or Milestone(id=edit.stored_id, collaboration_id=collaboration.id)
+        for name in edit.changed_fields:
+            setattr(milestone, name, getattr(edit.fields, name))
         db.add(milestone)
-    for milestone in remaining_milestones.values():
-        await db.delete(milestone)
+    for milestone_id in diff.deleted_ids:
+        await db.delete(milestones[milestone_id])

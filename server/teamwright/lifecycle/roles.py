@@ -1,27 +1,37 @@
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
+
+from sqlalchemy import bindparam, select
 
 from teamwright.applications.closing import decline_pending_applications
+from teamwright.collaborations.listing_models import MAX_ROLES
 from teamwright.collaborations.models import Collaboration, CollaborationStatus, Role
-from teamwright.collaborations.roles import list_roles
 from teamwright.context import Transaction
 from teamwright.database import get_current_time
 from teamwright.errors import InvalidInputError
-from teamwright.lifecycle.inputs import RoleInput
+from teamwright.lifecycle.inputs import CollaborationUpdate, RoleInput
+from teamwright.lifecycle.row_diff import RowEdit, diff_rows
 from teamwright.tags.models import Tag
 from teamwright.tags.service import get_tags
 
+# Includes deleted roles, because a retried request can derive the id of one.
+ALL_ROLES_BY_COLLABORATION = (
+    select(Role)
+    .where(Role.collaboration_id == bindparam("collaboration_id"))
+    .order_by(Role.position)
+    .execution_options(populate_existing=True)
+)
 
-def update_role(
-    role: Role, position: int, fields: RoleInput, tags_by_key: Mapping[str, Tag]
-) -> None:
-    if fields.seats < role.filled:
+
+def update_role(role: Role, edit: RowEdit[RoleInput], tags_by_key: Mapping[str, Tag]) -> None:
+    if "seats" in edit.changed_fields and edit.fields.seats < role.filled:
         message = f"{role.filled} seats are filled. Remove a member before you reduce them."
-        raise InvalidInputError({f"roles[{position}].seats": message})
-    role.skill_ids, role.skills = get_tags(tags_by_key, fields.skills)
-    role.position = position
-    role.name = fields.name
-    role.seats = fields.seats
-    role.hours_per_week = fields.hours_per_week
+        raise InvalidInputError({f"roles[{edit.index}].seats": message})
+    for name in edit.changed_fields - {"skills"}:
+        setattr(role, name, getattr(edit.fields, name))
+    if "skills" in edit.changed_fields:
+        role.skill_ids, role.skills = get_tags(tags_by_key, edit.fields.skills)
+    role.position = edit.index
+    role.deleted_at = None
 
 
 async def delete_role(db: Transaction, collaboration: Collaboration, role: Role) -> None:
@@ -35,18 +45,29 @@ async def delete_role(db: Transaction, collaboration: Collaboration, role: Role)
     role.deleted_at = get_current_time()
 
 
-async def replace_roles(
+async def merge_roles(
     db: Transaction,
     collaboration: Collaboration,
-    inputs: Sequence[RoleInput],
+    changes: CollaborationUpdate,
     tags_by_key: Mapping[str, Tag],
 ) -> None:
-    """Make the roles equal `inputs`. A role named by `id` keeps its members and applications."""
-    remaining_roles = {role.id: role for role in await list_roles(db, collaboration.id)}
-    for position, fields in enumerate(inputs):
-        role = remaining_roles.pop(fields.id, None) if fields.id else None
-        role = role or Role(collaboration_id=collaboration.id, filled=0)
-        update_role(role, position, fields, tags_by_key)
+    """Apply `changes.roles`. Roles that were added concurrently follow them in the order."""
+    rows = await db.scalars(ALL_ROLES_BY_COLLABORATION, {"collaboration_id": collaboration.id})
+    roles = {role.id: role for role in rows}
+    current_ids = [role.id for role in roles.values() if role.deleted_at is None]
+    diff = diff_rows(collaboration.id, current_ids, changes.base_roles, changes.roles)
+    if diff.row_count > MAX_ROLES:
+        message = (
+            f"With those added since you opened this form, there would be {diff.row_count}"
+            f" roles. The limit is {MAX_ROLES}."
+        )
+        raise InvalidInputError({"roles": message})
+    for edit in diff.edits:
+        role = roles.get(edit.stored_id)
+        role = role or Role(id=edit.stored_id, collaboration_id=collaboration.id, filled=0)
+        update_role(role, edit, tags_by_key)
         db.add(role)
-    for role in remaining_roles.values():
-        await delete_role(db, collaboration, role)
+    for position, role_id in enumerate(diff.concurrent_ids, start=len(changes.roles)):
+        roles[role_id].position = position
+    for role_id in diff.deleted_ids:
+        await delete_role(db, collaboration, roles[role_id])

@@ -10,7 +10,6 @@ import { setFormValues } from './formValues';
 import { STEPS } from './steps';
 import { UnsavedWorkGuard } from './UnsavedWorkGuard';
 import { useSaveValues } from './useSaveValues';
-import { restoreChanges } from './useUnsavedWork';
 
 const Stack = createNativeStackNavigator();
 
@@ -28,29 +27,25 @@ function createFilledForm(values) {
 export function CollaborationEditor({ collaboration, unsavedWork }) {
   const { t } = useTranslation('collaborations');
   const navigation = useNavigation();
-  const { saved, saveValues } = useSaveValues(
+  const { saved, saveValues, discardRestoredBase } = useSaveValues(
     collaboration,
-    unsavedWork?.clientId,
+    unsavedWork,
   );
   const [form] = useState(() =>
-    createFilledForm({
-      ...saved.values,
-      ...(unsavedWork && restoreChanges(unsavedWork, collaboration)),
-    }),
+    createFilledForm({ ...saved.values, ...unsavedWork?.changes }),
   );
-  const [isRestored, setIsRestored] = useState(Boolean(unsavedWork));
   const isDraft = !collaboration || collaboration.status === 'draft';
   const editTitle = t(isDraft ? 'form.draftTitle' : 'form.editTitle');
 
   const editor = {
     title: collaboration ? editTitle : t('form.newTitle'),
     isDraft,
-    isRestored,
+    isRestored: Boolean(saved.restoredBase),
     saveValues,
     closeEditor: () => navigation.goBack(),
     discardChanges: () => {
       setFormValues(form, saved.values);
-      setIsRestored(false);
+      discardRestoredBase();
     },
   };
 

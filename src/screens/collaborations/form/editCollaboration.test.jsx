@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  advanceToStep,
   listBodies,
   renderForm,
 } from '../../../../dev/testing/collaborationForm';
@@ -19,9 +20,7 @@ async function renderStep(stepNumber, overrides) {
     state: { collaborationDetails: [buildOwnedDetail(overrides)] },
     path: 'collaboration-form/clinics',
   });
-  for (let step = 1; step < stepNumber; step++) {
-    await pressButton(app.user, 'Next');
-  }
+  await advanceToStep(app.user, stepNumber);
   return app;
 }
 
@@ -78,28 +77,63 @@ test('milestones outside the dates can be spaced evenly', async () => {
   ]);
 });
 
-test('saving keeps a milestone that was added while the form was open', async () => {
-  const { user, server } = await renamePilot();
-  server.state.collaborationDetails[0].milestones.push(LAUNCH);
+describe('the base of an edited list', () => {
+  const FIRST_PILOT = { ...PILOT, title: 'First pilot' };
 
-  await pressButton(user, 'Save');
+  /** Restores the renamed milestone after `LAUNCH` was added on the server. */
+  async function restoreStaleWork() {
+    const { server } = await renamePilot();
+    await closeApp();
+    server.state.collaborationDetails[0].milestones.push(LAUNCH);
+    return renderForm({ server, path: 'collaboration-form/clinics' });
+  }
 
-  expect(listBodies(server, UPDATE_ROUTE)).toEqual([
-    { milestones: [{ ...PILOT, title: 'First pilot' }, LAUNCH] },
-  ]);
-});
+  test('roles are sent with the roles that the form loaded', async () => {
+    const { user, server } = await renderStep(2);
+    await pressButton(user, /^Product designer/);
+    await pressButton(user, 'Add a seat');
 
-test('restored changes keep a milestone that was added in the workspace', async () => {
-  const { user, server } = await renamePilot();
-  await closeApp();
-  server.state.collaborationDetails[0].milestones.push(LAUNCH);
+    await pressButton(user, 'Save');
 
-  await renderForm({ server, path: 'collaboration-form/clinics' });
-  await pressButton(user, 'Save');
+    expect(listBodies(server, UPDATE_ROUTE)).toMatchObject([
+      { roles: [{ seats: 3 }], baseRoles: [{ seats: 2 }] },
+    ]);
+  });
 
-  expect(listBodies(server, UPDATE_ROUTE)).toEqual([
-    { milestones: [{ ...PILOT, title: 'First pilot' }, LAUNCH] },
-  ]);
+  test('milestones are sent with the milestones that the form loaded', async () => {
+    const { user, server } = await renamePilot();
+
+    await pressButton(user, 'Save');
+
+    expect(listBodies(server, UPDATE_ROUTE)).toEqual([
+      { milestones: [FIRST_PILOT], baseMilestones: [PILOT] },
+    ]);
+  });
+
+  test('restored work keeps the base that it started from', async () => {
+    const { user, server } = await restoreStaleWork();
+
+    await pressButton(user, 'Save');
+
+    expect(listBodies(server, UPDATE_ROUTE)).toEqual([
+      { milestones: [FIRST_PILOT], baseMilestones: [PILOT] },
+    ]);
+  });
+
+  test('after restored work is discarded, the base is the current list', async () => {
+    const { user, server } = await restoreStaleWork();
+    await pressButton(user, 'Discard');
+    await user.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
+    await advanceToStep(user, 4);
+    await pressButton(user, /^Launch/);
+    await user.paste(screen.getByLabelText('Milestone'), 'Public launch');
+
+    await pressButton(user, 'Save');
+
+    expect(listBodies(server, UPDATE_ROUTE)).toMatchObject([
+      { baseMilestones: [PILOT, LAUNCH] },
+    ]);
+  });
 });
 
 test("another member's collaboration cannot be edited", async () => {

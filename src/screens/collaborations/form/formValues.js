@@ -1,6 +1,6 @@
 import { createUuid } from '../../../utils/uuid';
 
-/** A new row's `id` only keys it in the form. The server assigns the stored id. */
+/** A new row's `id` keys it in the form, and the server derives the stored id from it. */
 export function createRole({
   id = createUuid(),
   name = '',
@@ -49,33 +49,53 @@ export function convertToFormValues(collaboration) {
   };
 }
 
-/** `values` holds any fields of the form. */
-export function convertToRequestBody({ roles, milestones, ...values }) {
+function convertToRoleInput({ id, name, skills, seats, hoursPerWeek }) {
+  return {
+    id,
+    name,
+    skills,
+    seats,
+    hoursPerWeek: Number(hoursPerWeek) || null,
+  };
+}
+
+function convertToPlannedMilestone({ id, title, dueDate }) {
+  return { id, title, dueDate };
+}
+
+/** `values` holds any fields of the form, and `base` the lists that its lists were edited from. */
+export function convertToRequestBody(values, base = {}) {
   return {
     ...values,
-    roles: roles?.map(({ id, name, skills, seats, hoursPerWeek }) => ({
-      id,
-      name,
-      skills,
-      seats,
-      hoursPerWeek: Number(hoursPerWeek) || null,
-    })),
-    milestones: milestones?.map(({ id, title, dueDate }) => ({
-      id,
-      title,
-      dueDate,
-    })),
+    roles: values.roles?.map(convertToRoleInput),
+    baseRoles: base.roles?.map(convertToRoleInput),
+    milestones: values.milestones?.map(convertToPlannedMilestone),
+    baseMilestones: base.milestones?.map(convertToPlannedMilestone),
   };
 }
 
 /** Returns the entries of `values` that differ from `savedValues`. */
-export function pickChanges(values, savedValues) {
+function pickChanges(values, savedValues) {
   return Object.fromEntries(
     Object.entries(values).filter(
       ([name, value]) =>
         JSON.stringify(value) !== JSON.stringify(savedValues[name]),
     ),
   );
+}
+
+/**
+ * Returns `{changes, base}`: the changed fields, and each changed list as it was before the edit.
+ * The server applies only a list's differences from its base, which keeps concurrent changes.
+ */
+export function describeEdit(values, saved) {
+  const changes = pickChanges(values, saved.values);
+  const getBase = name =>
+    changes[name] && (saved.restoredBase?.[name] ?? saved.values[name]);
+  return {
+    changes,
+    base: { roles: getBase('roles'), milestones: getBase('milestones') },
+  };
 }
 
 export function setFormValues(form, values) {

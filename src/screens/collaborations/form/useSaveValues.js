@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  fetchCollaboration,
-  useSaveCollaboration,
-} from '../../../api/collaborations';
+import { useSaveCollaboration } from '../../../api/collaborations';
 import { useCurrentMember } from '../../../api/currentMember';
 import { useToast } from '../../../components/feedback/ToastProvider';
 import { LIMITS } from '../../../constants/api';
@@ -13,32 +10,27 @@ import { usePublish } from '../usePublish';
 import {
   convertToFormValues,
   convertToRequestBody,
-  pickChanges,
+  describeEdit,
 } from './formValues';
-import { mergeMilestones } from './mergeMilestones';
 import { useUnsavedWork } from './useUnsavedWork';
 
 const MAX_TOPICS = LIMITS.CollaborationCreate.topics.maxItems;
 
-/** Omits unchanged fields and merges milestones, so an edit cannot undo a teammate's change. */
-async function buildUpdate(values, saved) {
-  const update = { id: saved.id, ...pickChanges(values, saved.values) };
-  if (update.milestones) {
-    const collaboration = await fetchCollaboration(saved.id);
-    update.milestones = mergeMilestones({
-      base: saved.values.milestones,
-      edited: values.milestones,
-      latest: collaboration.milestones,
-    });
+/** An update omits unchanged fields, so it cannot undo a concurrent change to them. */
+function buildRequest(values, saved) {
+  if (!saved.id) {
+    return { clientId: saved.clientId, ...convertToRequestBody(values) };
   }
-  return update;
+  const { changes, base } = describeEdit(values, saved);
+  return { id: saved.id, ...convertToRequestBody(changes, base) };
 }
 
 /**
- * Returns `saved`, the `{id, clientId, values}` that the server holds (no `id` before the first
- * save), and `saveValues(values, {shouldPublish})`, which opens Detail on success.
+ * `saved` is the `{id, clientId, values}` that the server holds (no `id` before the first save),
+ * with the `restoredBase` of `unsavedWork` until that work is saved or discarded.
+ * `saveValues(values, {shouldPublish})` opens Detail on success.
  */
-export function useSaveValues(collaboration, storedClientId) {
+export function useSaveValues(collaboration, unsavedWork) {
   const { t } = useTranslation('collaborations');
   const navigation = useNavigation();
   const showToast = useToast();
@@ -47,7 +39,8 @@ export function useSaveValues(collaboration, storedClientId) {
   const { publish } = usePublish();
   const [saved, setSaved] = useState(() => ({
     id: collaboration?.id,
-    clientId: storedClientId ?? createUuid(),
+    clientId: unsavedWork?.clientId ?? createUuid(),
+    restoredBase: unsavedWork?.base,
     values: convertToFormValues(
       collaboration ?? { topics: interests.slice(0, MAX_TOPICS) },
     ),
@@ -55,11 +48,8 @@ export function useSaveValues(collaboration, storedClientId) {
   const { saveDraft: storeWork } = useUnsavedWork(saved.id);
 
   async function sendValues(values) {
-    const fields = saved.id
-      ? await buildUpdate(values, saved)
-      : { clientId: saved.clientId, ...values };
     try {
-      return await saveCollaboration.mutateAsync(convertToRequestBody(fields));
+      return await saveCollaboration.mutateAsync(buildRequest(values, saved));
     } catch (error) {
       if (error.code === 'already_published') {
         // The member has been told, so another attempt means another collaboration.
@@ -72,7 +62,7 @@ export function useSaveValues(collaboration, storedClientId) {
   async function saveValues(values, { shouldPublish }) {
     const { id, status } = await sendValues(values);
     storeWork(undefined);
-    setSaved({ ...saved, id, values });
+    setSaved({ id, clientId: saved.clientId, values });
     if (!shouldPublish || status !== 'draft') {
       showToast(t(status === 'draft' ? 'form.draftSaved' : 'form.saved'));
     } else if (!(await publish(id))) {
@@ -84,5 +74,9 @@ export function useSaveValues(collaboration, storedClientId) {
     }
   }
 
-  return { saved, saveValues };
+  function discardRestoredBase() {
+    setSaved({ ...saved, restoredBase: undefined });
+  }
+
+  return { saved, saveValues, discardRestoredBase };
 }
