@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 
-/** A tappable row of a menu or a RowGroup. */
+/** A tappable row of a menu or a RowGroup. A `disabled` row gives its reason in `description`. */
 export function ListRow({
   label,
   description,
@@ -11,17 +11,21 @@ export function ListRow({
   trailing,
   ...props
 }) {
+  const enabledColor = isDestructive ? 'error' : 'text';
   return (
     <Pressable
       role="button"
-      className={`min-h-[52px] flex-row items-center gap-3 py-2.5 active:opacity-60 ${props.disabled ? 'opacity-50' : 'opacity-100'}`}
+      className="min-h-[52px] flex-row items-center gap-3 py-2.5 active:opacity-60"
       {...props}
     >
       {icon && (
         <Icon name={icon} size={22} color={isDestructive ? 'error' : 'muted'} />
       )}
       <View className="flex-1">
-        <Text variant="bodyMedium" color={isDestructive ? 'error' : 'text'}>
+        <Text
+          variant="bodyMedium"
+          color={props.disabled ? 'muted' : enabledColor}
+        >
           {label}
         </Text>
         {Boolean(description) && (

@@ -37,7 +37,7 @@ function useOwnPostActions(post, onEdit, onRemoved) {
       onPress: onEdit,
     },
     {
-      icon: 'trash-can-outline',
+      icon: post.hasOtherAnswers ? 'lock-outline' : 'trash-can-outline',
       label: t(`${postType}.delete`),
       description: post.hasOtherAnswers && t('thread.cannotDelete'),
       disabled: post.hasOtherAnswers,
