@@ -1,10 +1,19 @@
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADII } from '../../constants/tokens';
 import { useTheme } from '../../theme/ThemeProvider';
+import { useToastClearance } from '../feedback/ToastProvider';
 
+const HEIGHT = 56;
+const BOTTOM_MARGIN = 16;
+
+/** The main action of a tab's screen. */
 export function FloatingButton({ label, icon, onPress }) {
   const { colors } = useTheme();
+  const tabBarHeight = useBottomTabBarHeight() - useSafeAreaInsets().bottom;
+  useToastClearance(tabBarHeight + BOTTOM_MARGIN + HEIGHT);
   return (
     <FAB
       label={label}
@@ -21,7 +30,7 @@ const styles = StyleSheet.create({
   button: {
     position: 'absolute',
     right: GUTTER,
-    bottom: 16,
+    bottom: BOTTOM_MARGIN,
     borderRadius: RADII.card,
   },
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -5,6 +6,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, GUTTER } from '../../constants/tokens';
+import { useToastClearance } from '../feedback/ToastProvider';
 
 // Keeps the focused field, its message and one row of suggestions above a ScreenFooter.
 const FOCUSED_FIELD_CLEARANCE = 160;
@@ -42,11 +44,14 @@ export function ScreenBody({ gap = GAP, ...props }) {
 /** The bar for a screen's main action. It stays above the keyboard and the home indicator. */
 export function ScreenFooter({ children }) {
   const { bottom } = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+  useToastClearance(height - bottom);
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
       <View
         className="gap-2 border-t border-border bg-surface px-5 pt-3"
         style={{ paddingBottom: bottom + GAP }}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       >
         {children}
       </View>
