@@ -133,3 +133,24 @@ test.describe('a moderator', () => {
     await expect(getThreadCard(page, thread)).toBeVisible();
   });
 });
+
+test('a new answer is in view in a thread with unloaded pages', async ({
+  openApp,
+}) => {
+  const author = await createMember();
+  const thread = await postThread(author, {
+    body: 'Background.\n\n'.repeat(40),
+  });
+  for (let number = 1; number <= 45; number++) {
+    await author.api.post(`/threads/${thread.id}/answers`, {
+      body: `Note ${number}`,
+    });
+  }
+  const page = await openApp(await createMember(), `/threads/${thread.id}`);
+
+  await getField(page, 'Write an answer').fill('Use vesting.');
+  await pressButton(page, 'Post answer');
+
+  await expect(getField(page, 'Write an answer')).toBeEmpty();
+  await expect(page.getByText('Use vesting.')).toBeInViewport();
+});

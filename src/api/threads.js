@@ -56,11 +56,18 @@ export function useThread(threadId) {
   );
 }
 
-/** `data` holds `Schemas['AnswerDetail']` items. */
-export function useAnswers(threadId) {
-  return useInfiniteQuery(
-    createListOptions(getAnswersKey(threadId), `/threads/${threadId}/answers`),
-  );
+/** `data` holds `Schemas['AnswerDetail']` items. The optional `pinnedId` names the first. */
+export function useAnswers(threadId, pinnedId) {
+  return useInfiniteQuery({
+    ...createListOptions(
+      [...getAnswersKey(threadId), pinnedId],
+      `/threads/${threadId}/answers`,
+      { pinnedId },
+    ),
+    // Pinning changes the key, and the same thread's answers stay on screen meanwhile.
+    placeholderData: data =>
+      data?.pages[0].items[0]?.threadId === threadId ? data : undefined,
+  });
 }
 
 function usePostMutation(mutationFn) {
@@ -126,8 +133,8 @@ function replaceAnswer(data, answer) {
 /** Replaces `post` in the cache. A refetch would reorder the answers under the member's finger. */
 function storePost(queryClient, post) {
   if (post.threadId) {
-    queryClient.setQueryData(
-      getAnswersKey(post.threadId),
+    queryClient.setQueriesData(
+      { queryKey: getAnswersKey(post.threadId) },
       data => data && replaceAnswer(data, post),
     );
   } else {

@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from teamwright.community import acceptance, answers, details, upvotes
 from teamwright.community.access import load_visible_thread, lock_visible_answer
@@ -14,10 +15,15 @@ router = APIRouter()
 
 @router.get("/threads/{thread_id}/answers")
 async def list_answers(
-    db: Database, member: CurrentMember, thread_id: UUID, page: Paging
+    db: Database,
+    member: CurrentMember,
+    thread_id: UUID,
+    page: Paging,
+    pinned_id: Annotated[UUID | None, Query(alias="pinnedId")] = None,
 ) -> Page[AnswerDetail]:
+    """The answer `pinnedId` comes first, so that a new answer is on the first page."""
     thread = await load_visible_thread(db, member, thread_id)
-    return await details.list_answers(db, member, thread, page)
+    return await details.list_answers(db, member, thread, page, pinned_id)
 
 
 @router.post("/threads/{thread_id}/answers", status_code=201)

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from typing import Any, TypeVar
+from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
 
@@ -71,12 +72,13 @@ async def build_answer_detail(
 
 
 async def list_answers(
-    db: Transaction, viewer: Member, thread: Thread, page: PageRequest
+    db: Transaction, viewer: Member, thread: Thread, page: PageRequest, pinned_id: UUID | None
 ) -> Page[AnswerDetail]:
-    """The accepted answer comes first, then the most upvoted, then the oldest."""
+    """The order is `pinned_id`, the accepted answer, the most upvoted, then the oldest."""
     statement = select(Answer).where(Answer.thread_id == thread.id, IS_ANSWER_VISIBLE)
+    is_not_pinned = Answer.id.is_distinct_from(pinned_id)
     is_not_accepted = Answer.id.is_distinct_from(thread.accepted_answer_id)
-    sort_key = (is_not_accepted, -Answer.upvotes, Answer.created_at, Answer.id)
+    sort_key = (is_not_pinned, is_not_accepted, -Answer.upvotes, Answer.created_at, Answer.id)
     rows, next_cursor = await fetch_page(
         db, statement, sort_key, page, descending=False, parameters={"viewer_id": viewer.id}
     )

@@ -60,6 +60,22 @@ async def test_the_second_page_continues_the_first(author, reader, thread, is_ac
     assert [answer["body"] for answer in page["items"]] == ["second"]
 
 
+async def test_a_pinned_answer_comes_first_and_is_not_repeated(author, reader, thread):
+    accepted, _, pinned = [
+        await post_answer(reader, thread, body) for body in ("accepted", "old", "pinned")
+    ]
+    await accept_answer(author, accepted)
+    path = f"/threads/{thread['id']}/answers"
+    params = {"pinnedId": pinned["id"]}
+
+    first_page = (await reader.client.get(path, params={**params, "limit": 1})).json()
+    params["cursor"] = first_page["nextCursor"]
+    second_page = (await reader.client.get(path, params=params)).json()
+
+    bodies = [answer["body"] for answer in first_page["items"] + second_page["items"]]
+    assert bodies == ["pinned", "accepted", "old"]
+
+
 async def test_an_edited_answer_is_marked(reader, thread):
     answer = await post_answer(reader, thread)
 

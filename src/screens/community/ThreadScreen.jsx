@@ -1,6 +1,6 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useCurrentMember } from '../../api/currentMember';
 import { useAnswers, useCreateAnswer, useThread } from '../../api/threads';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -19,6 +19,9 @@ import { AnswerCard } from './AnswerCard';
 import { PostMenu } from './PostMenu';
 import { ThreadPost } from './ThreadPost';
 
+// Scrolling to the answers stops this far before them, which keeps their heading in view.
+const ANSWERS_HEADING_HEIGHT = 44;
+
 function AnswerComposer({ threadId, onPosted }) {
   const { t } = useTranslation('community');
   const showToast = useToast();
@@ -28,7 +31,7 @@ function AnswerComposer({ threadId, onPosted }) {
     const answer = await createAnswer.mutateAsync(body);
     Keyboard.dismiss();
     showToast(t('answer.posted'));
-    onPosted(answer);
+    onPosted(answer.id);
   }
 
   return (
@@ -47,18 +50,25 @@ function AnswerComposer({ threadId, onPosted }) {
   );
 }
 
-function ThreadContent({ thread, answersQuery, onRefresh }) {
+function ThreadContent({
+  thread,
+  answersQuery,
+  newAnswerId,
+  onPosted,
+  onRefresh,
+}) {
   const { t } = useTranslation('community');
   const isOwn = useCurrentMember().id === thread.author.id;
   const listRef = useRef();
-  const newAnswerIdRef = useRef(null);
+  const postHeightRef = useRef(0);
 
-  // A new answer is the last row, and its height is known only after layout.
-  function scrollToNewAnswer(_width, height) {
-    if (answersQuery.data?.some(({ id }) => id === newAnswerIdRef.current)) {
-      newAnswerIdRef.current = null;
-      listRef.current.scrollToOffset({ offset: height });
-    }
+  function storePostHeight({ nativeEvent }) {
+    postHeightRef.current = nativeEvent.layout.height;
+  }
+
+  function scrollToAnswers() {
+    const offset = postHeightRef.current - ANSWERS_HEADING_HEIGHT;
+    listRef.current.scrollToOffset({ offset });
   }
 
   return (
@@ -67,10 +77,17 @@ function ThreadContent({ thread, answersQuery, onRefresh }) {
         ref={listRef}
         query={answersQuery}
         onRefresh={onRefresh}
-        onContentSizeChange={scrollToNewAnswer}
-        header={<ThreadPost thread={thread} />}
+        header={
+          <View onLayout={storePostHeight}>
+            <ThreadPost thread={thread} />
+          </View>
+        }
         renderItem={({ item }) => (
-          <AnswerCard answer={item} canAccept={isOwn && !thread.hidden} />
+          <View
+            onLayout={item.id === newAnswerId ? scrollToAnswers : undefined}
+          >
+            <AnswerCard answer={item} canAccept={isOwn && !thread.hidden} />
+          </View>
         )}
         empty={
           thread.hidden ? null : (
@@ -87,15 +104,7 @@ function ThreadContent({ thread, answersQuery, onRefresh }) {
         }
       />
       {!thread.hidden && (
-        <AnswerComposer
-          threadId={thread.id}
-          onPosted={answer => {
-            // With pages left to load, the scroll would interrupt the member later.
-            newAnswerIdRef.current = answersQuery.hasNextPage
-              ? null
-              : answer.id;
-          }}
-        />
+        <AnswerComposer threadId={thread.id} onPosted={onPosted} />
       )}
     </>
   );
@@ -106,7 +115,9 @@ export function ThreadScreen({ navigation, route }) {
   const { threadId } = route.params;
   const closeScreen = useCloseScreen();
   const threadQuery = useThread(threadId);
-  const answersQuery = useAnswers(threadId);
+  // A new answer ranks last, possibly on an unloaded page, so it is pinned until the screen closes.
+  const [newAnswerId, setNewAnswerId] = useState();
+  const answersQuery = useAnswers(threadId, newAnswerId);
   const thread = hasUsableData(threadQuery) ? threadQuery.data : null;
   const refetchAll = () =>
     Promise.all([threadQuery.refetch(), answersQuery.refetch()]);
@@ -126,6 +137,8 @@ export function ThreadScreen({ navigation, route }) {
         <ThreadContent
           thread={thread}
           answersQuery={answersQuery}
+          newAnswerId={newAnswerId}
+          onPosted={setNewAnswerId}
           onRefresh={refetchAll}
         />
       ) : (
