@@ -2,7 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 import { renderApp } from './renderApp';
 import { routes } from './routes/workspace';
 import { pressButton } from './userActions';
-import { buildMessage, WORKSPACE_PATH } from './workspaces';
+import {
+  buildDiscussionState,
+  buildMessage,
+  WORKSPACE_PATH,
+} from './workspaces';
+
+export const TIMEOUT_AND_RETRY_MS = 12_000;
 
 export function advanceTime(durationMs = 100) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -17,6 +23,23 @@ export async function openWorkspace(tab, options) {
   await screen.findAllByRole('tab');
   await advanceTime();
   return app;
+}
+
+export function openDiscussion(messages = [], overview) {
+  return openWorkspace('discussion', {
+    state: buildDiscussionState(messages, overview),
+  });
+}
+
+export async function openOffline(tab) {
+  const app = await openWorkspace(tab);
+  await app.services.network.setOnline(false);
+  return app;
+}
+
+export async function reconnect(services) {
+  await services.network.setOnline(true);
+  await advanceTime();
 }
 
 export async function sendMessage(user, body) {
@@ -51,6 +74,10 @@ export function getPayloads(server, event) {
   return server.socket.receivedEvents
     .filter(received => received.event === event)
     .map(received => received.payload);
+}
+
+export function getStoredBodies(server) {
+  return server.state.messages.map(({ body }) => body);
 }
 
 /** Returns the texts that match `pattern`, in the order they are rendered. */

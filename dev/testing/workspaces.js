@@ -95,3 +95,16 @@ export function buildOwnedState(workspaceOverrides) {
     team: buildTeam('maya'),
   };
 }
+
+/** Returns server state with one message for each of `messages`, read unless `overview` says otherwise. */
+export function buildDiscussionState(messages, overview) {
+  return {
+    messages: messages.map((fields, index) =>
+      buildMessage({ sequence: index + 1, ...fields }),
+    ),
+    workspace: buildWorkspace({
+      lastReadSequence: messages.length,
+      ...overview,
+    }),
+  };
+}

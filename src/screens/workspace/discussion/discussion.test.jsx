@@ -3,37 +3,16 @@ import { buildOwnMember } from '../../../../dev/testing/members';
 import { closeApp } from '../../../../dev/testing/renderApp';
 import { pressButton } from '../../../../dev/testing/userActions';
 import {
-  advanceTime,
   broadcastEvent,
   getPayloads,
   getTexts,
+  openDiscussion,
   openWorkspace,
-  postMessage,
   sendMessage,
 } from '../../../../dev/testing/workspaceActions';
-import {
-  buildMessage,
-  buildWorkspace,
-} from '../../../../dev/testing/workspaces';
-import * as links from '../../../utils/links';
 
 const getTimestamp = (day, hour, minute = 0) =>
   new Date(2026, 2, day, hour, minute).toISOString();
-
-function createState(messages, overview) {
-  return {
-    messages: messages.map((fields, index) =>
-      buildMessage({ sequence: index + 1, ...fields }),
-    ),
-    workspace: buildWorkspace({
-      lastReadSequence: messages.length,
-      ...overview,
-    }),
-  };
-}
-
-const openDiscussion = (messages = [], overview) =>
-  openWorkspace('discussion', { state: createState(messages, overview) });
 
 beforeEach(() => jest.setSystemTime(new Date(2026, 2, 12, 10)));
 
@@ -60,57 +39,6 @@ test("an author's messages within five minutes share one byline", async () => {
   ]);
 
   expect(getTexts(/ AM$/)).toEqual([' · 9:30 AM', ' · 9:00 AM']);
-});
-
-test('the New marker stays before the first unread message while it is read', async () => {
-  await openDiscussion([{}, {}, {}], { lastReadSequence: 1 });
-
-  // The list is inverted, and the marker is the first element of its row.
-  expect(getTexts(/^(New|Message \d)$/)).toEqual([
-    'Message 3',
-    'New',
-    'Message 2',
-    'Message 1',
-  ]);
-});
-
-test('a message that arrives in view gets no New marker', async () => {
-  const { server } = await openDiscussion([{}]);
-
-  await postMessage(server, { sentAt: new Date().toISOString() });
-
-  expect(screen.queryByText('New')).not.toBeOnTheScreen();
-});
-
-test('viewing the discussion advances the read marker', async () => {
-  const { server } = await openDiscussion([{}, {}], { lastReadSequence: 0 });
-
-  expect(server.state.workspace.lastReadSequence).toBe(2);
-});
-
-test('the tab counts unread messages live, without own ones', async () => {
-  const { server } = await openWorkspace('tasks', {
-    state: createState([{}, {}], { lastReadSequence: 1, unreadCount: 1 }),
-  });
-
-  await postMessage(server);
-  await postMessage(server, { author: buildOwnMember() });
-
-  expect(
-    screen.getByRole('tab', { name: 'Discussion, 2 unread' }),
-  ).toBeOnTheScreen();
-});
-
-test('the tab counts unread messages beyond the loaded page', async () => {
-  const messages = Array.from({ length: 70 }, () => ({}));
-
-  await openWorkspace('tasks', {
-    state: createState(messages, { lastReadSequence: 0, unreadCount: 70 }),
-  });
-
-  expect(
-    screen.getByRole('tab', { name: 'Discussion, 70 unread' }),
-  ).toBeOnTheScreen();
 });
 
 test('a link in a message opens', async () => {
@@ -206,51 +134,4 @@ test('an emoji counts as one character', async () => {
   await sendMessage(user, '🙂'.repeat(2000));
 
   expect(server.state.messages).toHaveLength(1);
-});
-
-describe('rendering', () => {
-  /** Every render of a row calls `splitLinks` with its message's body. */
-  function recordRowRenders() {
-    const splitLinks = jest.spyOn(links, 'splitLinks').mockClear();
-    return () => [...new Set(splitLinks.mock.calls.flat())];
-  }
-
-  test('typing renders no row', async () => {
-    const { user } = await openDiscussion([{}, {}, {}]);
-    const getRenderedBodies = recordRowRenders();
-
-    await user.type(screen.getByLabelText('Message the team'), 'Hello');
-
-    expect(getRenderedBodies()).toEqual([]);
-  });
-
-  test('a received message renders no other row', async () => {
-    const { server } = await openDiscussion([{}, {}, {}]);
-    const getRenderedBodies = recordRowRenders();
-
-    await postMessage(server, { body: 'Newest' });
-
-    expect(getRenderedBodies()).toEqual(['Newest']);
-  });
-
-  test('a second pending message does not render the first', async () => {
-    const { user, services } = await openDiscussion([{}]);
-    await services.network.setOnline(false);
-    await sendMessage(user, 'First');
-    const getRenderedBodies = recordRowRenders();
-
-    await sendMessage(user, 'Second');
-
-    expect(getRenderedBodies()).toEqual(['Second']);
-  });
-
-  test('a sent message renders no other row', async () => {
-    const { user } = await openDiscussion([{}, {}, {}]);
-    const getRenderedBodies = recordRowRenders();
-
-    await sendMessage(user, 'Newest');
-    await advanceTime();
-
-    expect(getRenderedBodies()).toEqual(['Newest']);
-  });
 });

@@ -1,0 +1,1 @@
+CLIENT_EVENTS = ["workspace:join", "message:send", "task:upsert", "task:delete"]
