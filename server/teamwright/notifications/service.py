@@ -66,8 +66,17 @@ async def mark_read(db: Transaction, member: Member, notification_id: UUID) -> N
 
 
 async def mark_all_read(db: Transaction, member: Member) -> None:
+    """Skip locked rows, so that this waits for no lock and cannot deadlock.
+
+    Locking the member first is not enough: erasing a thread locks its notifications before that.
+    """
+    unread_ids = (
+        select(Notification.id)
+        .where(Notification.member_id == member.id, Notification.read_at.is_(None))
+        .with_for_update(key_share=True, skip_locked=True)
+    )
     await db.execute(
         update(Notification)
-        .where(Notification.member_id == member.id, Notification.read_at.is_(None))
+        .where(Notification.id.in_(unread_ids))
         .values(read_at=get_current_time())
     )

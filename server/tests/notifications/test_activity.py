@@ -1,3 +1,4 @@
+import asyncio
 from types import SimpleNamespace
 from uuid import uuid4
 
@@ -6,11 +7,14 @@ from sqlalchemy import update
 
 from teamwright.context import open_transaction
 from teamwright.database import get_current_time
+from teamwright.members.locking import lock_members
 from teamwright.members.models import Member
 from teamwright.notifications.delivery import notify_members
 from teamwright.notifications.models import NotificationKind
 from tests.support.applications import list_items
+from tests.support.community import post_answer, post_thread
 from tests.support.database import execute_statement
+from tests.support.races import TIMEOUT_SECONDS, wait_for_blocked_connections
 from tests.support.sockets import open_socket_factory, serve_app
 
 
@@ -95,6 +99,21 @@ async def test_mark_all_read_affects_only_the_caller(context, create_member, mem
     await member.client.post("/notifications/read")
 
     assert (await count_unread(member), await count_unread(other_member)) == (0, 1)
+
+
+async def test_mark_all_read_does_not_wait_for_an_account_deletion(context, create_member, member):
+    await commit_notification(context, member)
+    await post_answer(await create_member(), await post_thread(member))
+
+    async with open_transaction(context) as db, asyncio.timeout(TIMEOUT_SECONDS):
+        # This stops the deletion after it has locked the answer's notification only.
+        await lock_members(db, [member.id])
+        deletion = asyncio.create_task(member.client.delete("/members/me?eraseText=true"))
+        await wait_for_blocked_connections(context, 1)
+
+        response = await member.client.post("/notifications/read")
+
+    assert (response.status_code, (await deletion).status_code) == (200, 204)
 
 
 async def test_another_members_item_cannot_be_marked_read(context, create_member, member):
