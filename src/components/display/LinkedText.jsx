@@ -1,4 +1,4 @@
-import { useServices } from '../../services/ServicesContext';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { splitLinks } from '../../utils/links';
 import { Text } from './Text';
 
@@ -9,7 +9,7 @@ export function LinkedText({
   linkColor = 'primary',
   ...props
 }) {
-  const { sharing } = useServices();
+  const openUrl = useOpenUrl();
   return (
     <Text color={color} {...props}>
       {splitLinks(text).map((part, index) =>
@@ -19,7 +19,7 @@ export function LinkedText({
             role="link"
             color={linkColor}
             className="underline"
-            onPress={() => sharing.openUrl(part.url)}
+            onPress={() => openUrl(part.url)}
           >
             {part.text}
           </Text>

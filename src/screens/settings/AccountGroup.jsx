@@ -3,12 +3,12 @@ import { createExportUrl } from '../../api/account';
 import { useLogOutOtherDevices } from '../../api/auth';
 import { useConfirm } from '../../components/feedback/ConfirmProvider';
 import { useToast } from '../../components/feedback/ToastProvider';
-import { useServices } from '../../services/ServicesContext';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { ActionRow, LinkRow, SettingsGroup } from './SettingsGroup';
 
 export function AccountGroup({ member }) {
   const { t } = useTranslation('settings');
-  const { sharing } = useServices();
+  const openUrl = useOpenUrl();
   const confirmAction = useConfirm();
   const showToast = useToast();
   const logOutOtherDevices = useLogOutOtherDevices();
@@ -47,7 +47,7 @@ export function AccountGroup({ member }) {
         icon="download-outline"
         label={t('export.label')}
         description={t('export.description')}
-        action={async () => sharing.openUrl(await createExportUrl())}
+        action={async () => openUrl(await createExportUrl())}
       />
     </SettingsGroup>
   );
