@@ -26,6 +26,7 @@ from teamwright.mail.outbox import deliver_due_mail
 from teamwright.members.router import router as members_router
 from teamwright.moderation.router import router as moderation_router
 from teamwright.notifications.router import router as notifications_router
+from teamwright.pages import STATIC_FILES
 from teamwright.profiles.router import router as profiles_router
 from teamwright.realtime.server import create_socket_server
 from teamwright.request_log import RequestLogMiddleware
@@ -85,6 +86,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", STATIC_FILES)
 
     add_connection_handlers(context)
     add_workspace_handlers(context)

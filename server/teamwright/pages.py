@@ -1,6 +1,7 @@
 """Web pages for the links that members share. They are escaped, and not indexed or cached."""
 
 from fastapi.responses import HTMLResponse
+from fastapi.staticfiles import StaticFiles
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
 TEMPLATES = Environment(
@@ -10,9 +11,11 @@ TEMPLATES = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
+STATIC_FILES = StaticFiles(packages=[("teamwright", "static")])
 HEADERS = {
     "Content-Security-Policy": (
-        "default-src 'none'; img-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'none'"
+        "default-src 'none'; font-src 'self'; img-src 'self'; style-src 'self'; "
+        "frame-ancestors 'none'"
     ),
     "X-Robots-Tag": "noindex, nofollow",
     # A privacy change applies to the next reader.

@@ -1,4 +1,5 @@
 {% extends "base.html" %}
+{% set root_path = ".." %}
 {% block title %}{{ member.display_name }}{% endblock %}
 {% block head %}
 <meta property="og:description" content="Trust Score {{ trust.trust_score }} on Teamwright">
@@ -6,12 +7,12 @@
 {% block content %}
 <section class="identity">
   {% if member.avatar_url %}
-  {# Relative, so that it also resolves when the API is served under a path prefix. #}
-  <img class="avatar" src="..{{ member.avatar_url }}" alt="">
+  <img class="avatar" src="{{ root_path }}{{ member.avatar_url }}" alt="">
   {% else %}
-  <div class="avatar" aria-hidden="true">{{ member.display_name[0] | upper }}</div>
+  {% set names = member.display_name.upper().split() %}
+  <div class="avatar" aria-hidden="true">{{ names[0][0] }}{{ names[-1][0] if names[1:] }}</div>
   {% endif %}
-  <div>
+  <div class="name">
     <h1>{{ member.display_name }}</h1>
     <p class="caption">{{ [member.headline, member.city] | select | join(" · ") }}</p>
   </div>
@@ -35,18 +36,13 @@
 <dl class="card figures">
   {% for label, count in [
     ("Completed", trust.completed_count),
-    ("Teammates", trust.teammate_count),
-    ("Answers", trust.accepted_answer_count),
+    ("Teammate" if trust.teammate_count == 1 else "Teammates", trust.teammate_count),
+    ("Answer" if trust.accepted_answer_count == 1 else "Answers", trust.accepted_answer_count),
     ("Endorsed", trust.endorsement_count),
   ] if count is not none %}
   <div><dt class="caption">{{ label }}</dt><dd>{{ count }}</dd></div>
   {% endfor %}
 </dl>
-
-{% if member.bio %}
-<h2>About</h2>
-<p class="bio">{{ member.bio }}</p>
-{% endif %}
 
 {% if member.skills %}
 {% set endorsed_skills = trust.endorsed_skills or [] %}
@@ -62,6 +58,11 @@
 </ul>
 {% endif %}
 
+{% if member.bio %}
+<h2>About</h2>
+<p class="bio">{{ member.bio }}</p>
+{% endif %}
+
 {% if collaborations %}
 <h2>Completed collaborations</h2>
 {% for collaboration in collaborations %}
@@ -69,14 +70,14 @@
   <h3>{{ collaboration.title }}</h3>
   <p class="caption">
     {{ collaboration.role_name or "Owner" }} ·
-    {{ collaboration.started_at.strftime("%b %Y") }} – {{ collaboration.ended_at.strftime("%b %Y") }}
+    {{ [collaboration.started_at.strftime("%b %Y"), collaboration.ended_at.strftime("%b %Y")] | unique | join(" – ") }}
   </p>
 </article>
 {% endfor %}
 {% endif %}
 
 <a class="button" href="teamwright://members/{{ member.id }}">Open in Teamwright</a>
-<p class="caption">
+<p class="caption footnote">
   A Trust Score is earned by completing collaborations, finishing tasks, giving useful answers and
   being endorsed by teammates. This page shows only what the member has made public.
 </p>

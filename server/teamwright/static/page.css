@@ -1,3 +1,12 @@
+/*
+ * Latin subsets of the app's src/assets/fonts. Other scripts use the system's fonts.
+ * pyftsubset NAME.ttf --unicodes=U+20-17F,U+218-21B,U+2010-2027,U+20AC --flavor=woff2 --no-hinting
+ */
+@font-face { font-family: Inter; font-weight: 400; font-display: swap; src: url(fonts/Inter-Regular.woff2); }
+@font-face { font-family: Inter; font-weight: 500; font-display: swap; src: url(fonts/Inter-Medium.woff2); }
+@font-face { font-family: Inter; font-weight: 600; font-display: swap; src: url(fonts/Inter-SemiBold.woff2); }
+@font-face { font-family: "Noto Serif"; font-weight: 600; font-display: swap; src: url(fonts/NotoSerif-SemiBold.woff2); }
+
 /* The colours repeat the app's src/constants/tokens.js. */
 :root {
   color-scheme: light dark;
@@ -27,7 +36,15 @@ main > h2 { margin-top: 8px; }
 .muted { color: var(--muted); }
 .caption { color: var(--muted); font-size: 13px; }
 .card { padding: 16px; border: 1px solid var(--border); border-radius: 16px; background: var(--surface); }
-.identity { display: flex; align-items: center; gap: 12px; }
+.identity { display: flex; flex-wrap: wrap; align-items: center; gap: 12px; }
+/* A word that does not fit beside the avatar moves the name below it. */
+.name { flex: 1; max-width: 100%; overflow-wrap: break-word; }
+.notice { display: grid; justify-items: center; gap: 8px; padding: 48px 20px 24px; text-align: center; }
+.notice svg {
+  width: 80px; height: 80px; margin-bottom: 12px; padding: 20px; border-radius: 50%;
+  background: var(--primaryTint); fill: none; stroke: var(--primary); stroke-width: 2; stroke-linecap: round;
+}
+.footnote { text-align: center; }
 .avatar {
   display: grid; flex: none; place-items: center; width: 64px; height: 64px; border-radius: 50%;
   background: var(--primaryTint); color: var(--primary); font-size: 24px; font-weight: 600;
@@ -52,3 +69,4 @@ main > h2 { margin-top: 8px; }
   margin-top: 12px; padding: 14px; border-radius: 12px; background: var(--primary); color: var(--onPrimary);
   font-size: 16px; font-weight: 600; text-align: center; text-decoration: none;
 }
+.button:active { opacity: 0.8; }
