@@ -1,9 +1,9 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'react-redux';
 import { removeMemberValues } from '../services/storage';
 import { endSession, selectMemberId } from '../store/session';
 import { client, getApiUrl } from './client';
-import { CURRENT_MEMBER_KEY } from './currentMember';
+import { useOwnMemberMutation } from './currentMember';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -13,22 +13,6 @@ const UPLOAD_OPTIONS = {
   transformRequest: photo => photo,
   timeout: 60_000,
 };
-
-/** A mutation whose route answers with a `Schemas['OwnMember']`. */
-function useOwnMemberMutation(mutationFn) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    // Requests run in order, so an earlier response cannot replace a later one.
-    scope: { id: 'currentMember' },
-    onSuccess: member => {
-      queryClient.setQueryData(CURRENT_MEMBER_KEY, member);
-      queryClient.invalidateQueries({
-        predicate: query => query.queryKey[0] !== CURRENT_MEMBER_KEY[0],
-      });
-    },
-  });
-}
 
 /** Takes the changed fields, as in `{city: 'hidden'}`. */
 export function useUpdatePrivacy() {

@@ -22,17 +22,26 @@ export function useCurrentMember() {
   return useQuery({ ...CURRENT_MEMBER_OPTIONS, refetchOnMount: false }).data;
 }
 
-export function useUpdateCurrentMember() {
+/** A mutation whose route answers with a `Schemas['OwnMember']`. */
+export function useOwnMemberMutation(mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({
-    // Mutations of one scope run in series, so the last change is the one stored.
+    mutationFn,
+    // Requests run in order, so an earlier response cannot replace a later one.
     scope: { id: 'currentMember' },
-    /** @param {Schemas['MemberUpdate']} changes */
-    mutationFn: changes => client.patch('/members/me', changes),
     onSuccess: member => {
       queryClient.setQueryData(CURRENT_MEMBER_KEY, member);
       // The profile affects ranking, and the name appears in most lists.
-      queryClient.invalidateQueries();
+      queryClient.invalidateQueries({
+        predicate: query => query.queryKey[0] !== CURRENT_MEMBER_KEY[0],
+      });
     },
   });
+}
+
+export function useUpdateCurrentMember() {
+  return useOwnMemberMutation(
+    /** @param {Schemas['MemberUpdate']} changes */
+    changes => client.patch('/members/me', changes),
+  );
 }
