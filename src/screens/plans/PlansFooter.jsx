@@ -58,13 +58,16 @@ export function PlansFooter({ notice, action, isBuying }) {
     <ScreenFooter>
       {notice && <PlansNotice notice={notice} />}
       <Button {...action} />
-      <View className="-my-2 flex-row flex-wrap items-center justify-center gap-x-1.5">
+      <View className="-my-2 flex-row flex-wrap items-center justify-center gap-x-1">
         {isBuying && (
           <Text variant="caption" color="muted">
             {t('renewsUntilCancelled')}
           </Text>
         )}
         <LegalLink page="terms" />
+        <Text variant="caption" color="muted" aria-hidden>
+          ·
+        </Text>
         <LegalLink page="privacy" />
       </View>
     </ScreenFooter>

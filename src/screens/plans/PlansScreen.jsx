@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useBillingStatus } from '../../api/billing';
 import { Button } from '../../components/controls/Button';
-import { QueryState } from '../../components/feedback/QueryState';
+import {
+  hasUsableData,
+  QueryState,
+} from '../../components/feedback/QueryState';
 import { ScreenHeader } from '../../components/layout/Headers';
 import { Screen } from '../../components/layout/Screen';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
@@ -27,12 +30,15 @@ export function PlansScreen({ route }) {
   return (
     <Screen>
       <ScreenHeader isModal>
-        <Button
-          variant="link"
-          label={t('restore')}
-          isBusy={actions.busyAction === 'restore'}
-          onPress={actions.restorePurchases}
-        />
+        {/* The outcome of restoring shows in the footer, which needs the status. */}
+        {hasUsableData(statusQuery) && (
+          <Button
+            variant="link"
+            label={t('restore')}
+            isBusy={actions.busyAction === 'restore'}
+            onPress={actions.restorePurchases}
+          />
+        )}
       </ScreenHeader>
       <QueryState query={statusQuery}>
         {status => (
