@@ -23,7 +23,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             <View
               className={`grow items-center justify-center rounded-[10px] border px-1 ${
                 isSelected
-                  ? 'border-border bg-surface'
+                  ? 'border-border bg-raised'
                   : 'border-transparent bg-transparent'
               }`}
             >

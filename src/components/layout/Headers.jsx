@@ -68,7 +68,7 @@ export function TabHeader({ title, children }) {
 export function SectionHeader({ title, children }) {
   return (
     <View className="min-h-8 flex-row items-center justify-between gap-3">
-      <Text variant="heading" role="heading" className="shrink">
+      <Text variant="heading" role="heading" className="shrink py-1">
         {title}
       </Text>
       <View className="-my-1.5 -mr-2">{children}</View>

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useLogIn } from '../../api/auth';
 import { Button } from '../../components/controls/Button';
@@ -16,6 +16,35 @@ import { LIMITS } from '../../constants/api';
 import { selectSession } from '../../store/session';
 import { withFormErrors } from '../../utils/validation';
 import { EmailField } from './EmailField';
+
+// In a shorter window, the full introduction pushes "Create an account" off the screen.
+const MIN_FULL_INTRODUCTION_HEIGHT = 700;
+
+function Introduction() {
+  const { t } = useTranslation('auth');
+  const { height } = useWindowDimensions();
+  if (height < MIN_FULL_INTRODUCTION_HEIGHT) {
+    return (
+      <View className="mb-2 flex-row items-center gap-3">
+        <Logo size={56} />
+        <Text variant="title" className="flex-1">
+          {t('signIn.title')}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <>
+      <Logo />
+      <Text variant="display" className="mt-3">
+        {t('signIn.title')}
+      </Text>
+      <Text color="muted" className="mb-4">
+        {t('signIn.description')}
+      </Text>
+    </>
+  );
+}
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
@@ -33,13 +62,7 @@ export function SignInScreen({ navigation }) {
         {({ form, values }) => (
           <ScreenBody>
             <View className="grow justify-center gap-3 py-4">
-              <Logo />
-              <Text variant="display" className="mt-3">
-                {t('signIn.title')}
-              </Text>
-              <Text color="muted" className="mb-4">
-                {t('signIn.description')}
-              </Text>
+              <Introduction />
               {hasExpired && <Notice message={t('signIn.expired')} />}
               <EmailField nextFieldRef={passwordRef} />
               <PasswordField

@@ -28,13 +28,18 @@ function LegalPage({ page }) {
 }
 
 export function LegalScreen({ route }) {
+  const { t } = useTranslation('legal');
   const { page } = route.params;
   return (
     <Screen>
       <ScreenHeader />
       {/* Focusable, so that a hardware keyboard can scroll a page without links. */}
       <ScreenBody gap={16} tabIndex={0}>
-        {PAGES.includes(page) ? <LegalPage page={page} /> : <NotFoundState />}
+        {PAGES.includes(page) ? (
+          <LegalPage page={page} />
+        ) : (
+          <NotFoundState message={t('notFound')} />
+        )}
       </ScreenBody>
     </Screen>
   );

@@ -26,6 +26,7 @@ function AboutFields() {
         label={t('headline')}
         placeholder={t('headlinePlaceholder')}
         limits={limits.headline}
+        isWrapping
       />
     </>
   );

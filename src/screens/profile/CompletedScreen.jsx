@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,6 +19,7 @@ import {
   ScreenBody,
   ScreenFooter,
 } from '../../components/layout/Screen';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { TeammateCard } from './TeammateCard';
 
 function Congratulations({ title, points }) {
@@ -46,7 +46,7 @@ function Congratulations({ title, points }) {
 
 function SendActions({ collaborationId, endorsements }) {
   const { t } = useTranslation('profile');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
   const send = useSendEndorsements(collaborationId);
   const count = endorsements.length;
@@ -55,7 +55,7 @@ function SendActions({ collaborationId, endorsements }) {
     send.mutate(endorsements, {
       onSuccess: () => {
         showToast(t('completed.sent', { count }));
-        navigation.goBack();
+        closeScreen();
       },
     });
   }
@@ -67,7 +67,7 @@ function SendActions({ collaborationId, endorsements }) {
         <Button
           variant="secondary"
           label={t('completed.later')}
-          onPress={() => navigation.goBack()}
+          onPress={closeScreen}
         />
         <View className="grow">
           <Button
@@ -84,7 +84,7 @@ function SendActions({ collaborationId, endorsements }) {
 
 function CompletionContent({ collaborationId, completion }) {
   const { t } = useTranslation('profile');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [skillsByMemberId, setSkillsByMemberId] = useState({});
   const { mutate: markSeen } = useMarkCompletionSeen(collaborationId);
   const { isSeen, teammates } = completion;
@@ -142,10 +142,7 @@ function CompletionContent({ collaborationId, completion }) {
             endorsements={endorsements}
           />
         ) : (
-          <Button
-            label={t('completed.done')}
-            onPress={() => navigation.goBack()}
-          />
+          <Button label={t('completed.done')} onPress={closeScreen} />
         )}
       </ScreenFooter>
     </>

@@ -6,6 +6,7 @@ import { joinFacts } from '../../utils/facts';
 
 // Longer text would break inside words beside the avatar, so it goes below it.
 const MAX_INLINE_NAME_LENGTH = 22;
+const MAX_INLINE_WORD_LENGTH = 12;
 const MAX_INLINE_DETAILS_LENGTH = 70;
 
 /** `children` is an optional icon button, at the end of the first line. */
@@ -15,6 +16,9 @@ export function ProfileHeader({ member, children }) {
   const isInline =
     !isLargeText &&
     member.displayName.length <= MAX_INLINE_NAME_LENGTH &&
+    member.displayName
+      .split(/[ -]/)
+      .every(word => word.length <= MAX_INLINE_WORD_LENGTH) &&
     details.length <= MAX_INLINE_DETAILS_LENGTH;
   return (
     <View className={isInline ? 'flex-row items-center gap-3' : 'gap-2'}>

@@ -49,7 +49,7 @@ export function ProfileScreen({ navigation }) {
         </View>
         <View className="flex-row flex-wrap gap-2">
           {OWN_ACTIONS.map(routeName => (
-            <View key={routeName} className="grow">
+            <View key={routeName} className="min-w-[48%] grow">
               <Button
                 variant="secondary"
                 isCompact

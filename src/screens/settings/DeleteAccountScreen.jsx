@@ -73,6 +73,13 @@ export function DeleteAccountScreen() {
           title={t('deletion.heading')}
           description={t('deletion.description')}
         />
+        {plan !== 'free' && (
+          <Notice
+            tone="warning"
+            icon="credit-card-outline"
+            message={t('deletion.billing')}
+          />
+        )}
         <Consequences erasesText={eraseText} />
         <RowGroup>
           <SwitchRow
@@ -82,13 +89,13 @@ export function DeleteAccountScreen() {
             onChange={setEraseText}
           />
         </RowGroup>
-        <Notice
-          tone={plan === 'free' ? 'neutral' : 'warning'}
-          icon="credit-card-outline"
-          message={t(
-            plan === 'free' ? 'deletion.billingIfAny' : 'deletion.billing',
-          )}
-        />
+        {plan === 'free' && (
+          <Notice
+            tone="neutral"
+            icon="credit-card-outline"
+            message={t('deletion.billingIfAny')}
+          />
+        )}
       </ScreenBody>
       <ScreenFooter>
         {deletion.error && <ErrorNotice message={deletion.error.message} />}

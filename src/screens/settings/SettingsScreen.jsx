@@ -38,12 +38,13 @@ function MemberSwitch({ name, icon }) {
   const member = useCurrentMember();
   const update = useUpdateCurrentMember();
   const showToast = useToast();
+  const isOn = (update.isPending ? update.variables : member)[name];
   return (
     <SwitchRow
       icon={icon}
       label={t(`${name}.label`)}
-      description={t(`${name}.description`)}
-      value={(update.isPending ? update.variables : member)[name]}
+      description={t(`${name}.description`, { context: isOn ? 'on' : 'off' })}
+      value={isOn}
       onChange={value =>
         update.mutate(
           { [name]: value },
