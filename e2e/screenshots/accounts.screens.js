@@ -30,6 +30,20 @@ test('sign-in and sign-up', async ({ openApp }) => {
   await pressButton(page, 'Create account');
   await getField(page, 'Code').fill('012 345');
   await captureScreen(page, 'accounts-code');
+
+  await getField(page, 'Code').fill('12');
+  const refusal = page.waitForResponse('**/auth/code/verify');
+  await pressButton(page, 'Verify');
+  await refusal;
+  await captureScreen(page, 'accounts-code-refused');
+});
+
+test('an expired session', async ({ openApp }) => {
+  const member = await createMember();
+  await member.api.post('/auth/logout');
+  const page = await openApp(member);
+  await page.getByText('Your session has ended').waitFor();
+  await captureScreen(page, 'accounts-session-expired');
 });
 
 test('password reset and onboarding', async ({ openApp }) => {
@@ -48,6 +62,10 @@ test('password reset and onboarding', async ({ openApp }) => {
   await captureScreen(page, 'onboarding-about');
 
   await pressButton(page, 'Continue');
+  await getField(page, 'Your skills').waitFor();
+  await pressButton(page, 'Continue');
+  await captureScreen(page, 'onboarding-skills-missing');
+
   await getField(page, 'Your skills').fill('Figma, UX research, Writing');
   await captureScreen(page, 'onboarding-skills');
 

@@ -72,7 +72,8 @@ test('loading, a server error and an unavailable store', async ({
   const page = await openApp(await signInDemoMember('maya'));
   await page.route(STATUS_URL, () => {});
   await page.goto('/plans');
-  await captureWithText(page, 'Restore', 'plans-loading');
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'plans-loading');
 
   await page.route(STATUS_URL, route => route.fulfill({ status: 500 }));
   await page.goto('/plans');
