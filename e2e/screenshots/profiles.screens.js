@@ -129,7 +129,7 @@ test('Completed', async ({ openApp }) => {
   const { id } = items.find(item => item.status === 'in_progress');
   await maya.api.post(`/collaborations/${id}/complete`);
   const page = await openApp(maya, `/collaborations/${id}/completed`);
-  await page.getByRole('radio').first().click();
+  await page.getByRole('radio', { name: 'Electronics' }).click();
   await captureScreen(page, 'profile-completed');
 
   await page.getByRole('radio', { name: 'Nursing' }).click();

@@ -27,7 +27,7 @@ body {
   max-width: 560px; margin: auto; padding: 20px; background: var(--background); color: var(--text);
   font: 15px/1.4 Inter, system-ui, sans-serif; overflow-wrap: anywhere;
 }
-main { display: grid; gap: 12px; }
+main { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; }
 h1 { font: 600 24px/1.3 var(--serif); }
 h2 { font-size: 17px; font-weight: 600; }
 h3 { font-size: 15px; font-weight: 600; }
@@ -39,9 +39,9 @@ main > h2 { margin-top: 8px; }
 .identity { display: flex; flex-wrap: wrap; align-items: center; gap: 12px; }
 /* A word that does not fit beside the avatar moves the name below it. */
 .name { flex: 1; max-width: 100%; overflow-wrap: break-word; }
-.notice { display: grid; justify-items: center; gap: 8px; padding: 48px 20px 24px; text-align: center; }
+.notice { display: grid; justify-items: center; gap: 8px; padding: 48px 20px 8px; text-align: center; text-wrap: balance; }
 .notice svg {
-  width: 80px; height: 80px; margin-bottom: 12px; padding: 20px; border-radius: 50%;
+  width: 80px; height: 80px; margin-bottom: 12px; padding: 20px; border-radius: 50%; overflow: visible;
   background: var(--primaryTint); fill: none; stroke: var(--primary); stroke-width: 2; stroke-linecap: round;
 }
 .footnote { text-align: center; }

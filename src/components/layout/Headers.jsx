@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { MAX_COMPACT_FONT_SCALE } from '../../constants/tokens';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
-
-// The width that the longest tab title needs at display size.
-const MIN_DISPLAY_TITLE_WIDTH = 360;
 
 /** The bar of a stack screen. `children` are its trailing actions. */
 export function ScreenHeader({ title, subtitle, isModal, onBack, children }) {
@@ -48,15 +46,10 @@ export function ScreenHeader({ title, subtitle, isModal, onBack, children }) {
 
 /** The serif title of a tab. `children` are its trailing actions. */
 export function TabHeader({ title, children }) {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   return (
     <View className="flex-row items-center pb-2 pl-5 pr-2.5 pt-3">
-      <Text
-        variant={
-          width / fontScale < MIN_DISPLAY_TITLE_WIDTH ? 'title' : 'display'
-        }
-        className="flex-1"
-      >
+      <Text variant={isNarrow ? 'title' : 'display'} className="flex-1">
         {title}
       </Text>
       {children}

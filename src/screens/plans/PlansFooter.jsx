@@ -42,7 +42,7 @@ function LegalLink({ page }) {
     <Pressable
       role="link"
       onPress={() => navigation.navigate('Legal', { page })}
-      className="min-h-11 min-w-11 items-center justify-center active:opacity-60"
+      className="min-h-11 min-w-11 items-center justify-center px-1 active:opacity-60"
     >
       <Text variant="caption" color="muted" className="underline">
         {t(`legal.${page}`)}
@@ -58,7 +58,7 @@ export function PlansFooter({ notice, action, isBuying }) {
     <ScreenFooter>
       {notice && <PlansNotice notice={notice} />}
       <Button {...action} />
-      <View className="-my-2 flex-row flex-wrap items-center justify-center gap-x-1">
+      <View className="-my-2 flex-row flex-wrap items-center justify-center">
         {isBuying && (
           <Text variant="caption" color="muted">
             {t('renewsUntilCancelled')}

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { setBillingOutcome } from '../../../dev/fakeBilling';
+import { createInMemoryServer } from '../../../dev/testing/inMemoryServer';
 import { closeApp, renderApp } from '../../../dev/testing/renderApp';
 import { pressButton } from '../../../dev/testing/userActions';
 
@@ -172,6 +173,16 @@ describe('Restore', () => {
     await pressButton(user, 'Restore');
 
     expect(await screen.findByText('Pro is active')).toBeOnTheScreen();
+  });
+
+  test('is not offered when the billing status fails to load', async () => {
+    const server = createInMemoryServer();
+    server.failRoute('GET /billing/status', 500);
+
+    await renderApp({ path: 'plans', server });
+
+    await screen.findByText("That didn't load");
+    expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
   });
 
   test('says when there is nothing to restore', async () => {

@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../services/ServicesContext';
 import { useStorePurchases } from './useStorePurchases';
-
-// A button has one line, and its price must not be cut off.
-const MIN_FULL_LABEL_WIDTH = 360;
 
 /** Chooses the footer's `action` and `notice` for the selected `plan`, `period` and `product`. */
 export function useFooterContent({
@@ -19,8 +16,8 @@ export function useFooterContent({
   const navigation = useNavigation();
   const { billing } = useServices();
   const isOnline = useIsOnline();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_FULL_LABEL_WIDTH;
+  // A button has one line, and its price must not be cut off.
+  const isNarrow = useIsNarrow();
   const storePurchases = useStorePurchases();
   const { subscription } = status;
   const { plan, period, product } = selection;

@@ -20,6 +20,7 @@ import {
   ScreenFooter,
 } from '../../components/layout/Screen';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { TeammateCard } from './TeammateCard';
 
 function Congratulations({ title, points }) {
@@ -49,6 +50,7 @@ function SendActions({ collaborationId, endorsements }) {
   const closeScreen = useCloseScreen();
   const showToast = useToast();
   const send = useSendEndorsements(collaborationId);
+  const isNarrow = useIsNarrow();
   const count = endorsements.length;
 
   function sendEndorsements() {
@@ -71,7 +73,10 @@ function SendActions({ collaborationId, endorsements }) {
         />
         <View className="grow">
           <Button
-            label={t('completed.send', { count })}
+            label={t(isNarrow ? 'completed.sendShort' : 'completed.send', {
+              count,
+            })}
+            accessibilityLabel={t('completed.send', { count })}
             disabled={count === 0}
             isBusy={send.isPending}
             onPress={sendEndorsements}

@@ -32,6 +32,25 @@ test('the last chosen skill is sent', async () => {
   );
 });
 
+test("a late response does not close a teammate's profile", async () => {
+  const { user, server } = await openCompleted();
+  let resolveRequest;
+  server.setRoute(
+    'POST /collaborations/heat/endorsements',
+    () => new Promise(resolve => (resolveRequest = resolve)),
+  );
+  await user.press(await findSkill('Nursing'));
+  await user.press(await findButton('Send 1 endorsement'));
+  await user.press(screen.getByText('Nadia Okafor'));
+
+  resolveRequest();
+  await screen.findByText('Endorsement sent');
+
+  expect(
+    screen.getByRole('heading', { name: 'Trust Profile' }),
+  ).toBeOnTheScreen();
+});
+
 test('pressing the chosen skill again clears it', async () => {
   const { user } = await openCompleted();
 

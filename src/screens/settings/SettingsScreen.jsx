@@ -117,8 +117,15 @@ export function SettingsScreen({ navigation }) {
         >
           <Avatar member={member} size={48} />
           <View className="flex-1">
-            <Text variant="heading">{member.displayName}</Text>
-            <Text variant="caption" color="muted">
+            <Text variant="heading" numberOfLines={1}>
+              {member.displayName}
+            </Text>
+            <Text
+              variant="caption"
+              color="muted"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+            >
               {member.email}
             </Text>
           </View>
