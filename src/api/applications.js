@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { client } from './client';
 import { getCollaborationPath } from './collaborations';
+import { removePageItem } from './pagedData';
 import {
   createListOptions,
   createQueryOptions,
@@ -96,14 +97,7 @@ function useDecisionMutation(mutationFn) {
   return useApplicationMutation(mutationFn, ({ id, collaborationId }) => {
     queryClient.setQueriesData(
       { queryKey: PENDING_KEY },
-      data =>
-        data && {
-          ...data,
-          pages: data.pages.map(page => ({
-            ...page,
-            items: page.items.filter(item => item.id !== id),
-          })),
-        },
+      data => data && removePageItem(data, id),
     );
     queryClient.invalidateQueries({ queryKey: ['workspace', collaborationId] });
   });

@@ -4,6 +4,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { client } from './client';
+import { removePageItem } from './pagedData';
 import { createListOptions, OFFLINE_COPY } from './queryOptions';
 
 const RECOMMENDATIONS_KEY = ['collaborations', 'recommendations'];
@@ -11,14 +12,6 @@ const RECOMMENDATIONS_KEY = ['collaborations', 'recommendations'];
 const DISMISSAL_SCOPE = { id: 'dismissals' };
 
 const getDismissalPath = id => `/collaborations/${id}/dismissal`;
-
-function removeItem(data, id) {
-  const pages = data.pages.map(page => ({
-    ...page,
-    items: page.items.filter(item => item.id !== id),
-  }));
-  return { ...data, pages };
-}
 
 /** `data` is an array of `Recommendation`. */
 export function useRecommendations() {
@@ -42,7 +35,7 @@ export function useDismissRecommendation() {
       const previousData = queryClient.getQueryData(RECOMMENDATIONS_KEY);
       queryClient.setQueryData(
         RECOMMENDATIONS_KEY,
-        removeItem(previousData, id),
+        removePageItem(previousData, id),
       );
       return previousData;
     },

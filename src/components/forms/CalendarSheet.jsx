@@ -99,8 +99,9 @@ export function CalendarSheet({
   );
   return (
     <Sheet title={title} action={clearButton} onClose={onClose}>
-      {/* Six rows of days always fit, so the arrows stay in position between months. */}
-      <View className="min-h-[344px]">
+      {/* Six rows of days always fit, so the arrows stay in position between months.
+          The calendar extends into the gutters, so a day is 44 dp wide on a 320 dp screen. */}
+      <View className="-mx-5 min-h-[344px]">
         <Calendar
           initialDate={date ?? minDate}
           minDate={minDate}

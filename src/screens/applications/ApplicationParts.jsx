@@ -5,6 +5,7 @@ import { IconTile } from '../../components/display/IconTile';
 import { Tag } from '../../components/display/Tag';
 import { Text } from '../../components/display/Text';
 import { TYPE_STYLES } from '../../constants/collaborations';
+import { joinFacts } from '../../utils/facts';
 
 const STATUS_STYLES = {
   pending: { icon: 'clock-outline', tone: 'warning' },
@@ -42,10 +43,7 @@ export function RoleLink({ collaboration, role, onPress }) {
           {collaboration.title}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={2}>
-          {t('applied.roleLine', {
-            role: role.name,
-            model: t(`models.${collaboration.model}`),
-          })}
+          {joinFacts(role.name, t(`models.${collaboration.model}`))}
         </Text>
       </View>
       <Icon name="chevron-right" color="muted" />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDismissInvitation } from '../../api/invitations';
 import { Button } from '../../components/controls/Button';
@@ -6,11 +5,12 @@ import { Text } from '../../components/display/Text';
 import { Card } from '../../components/layout/Card';
 import { useToastedRequest } from '../../hooks/useToastedRequest';
 import { formatTimeAgo } from '../../utils/dates';
+import { useOpenCollaboration } from '../discover/useOpenCollaboration';
 import { ButtonPair, RoleLink } from './ApplicationParts';
 
 export function InvitationCard({ invitation, onApply }) {
   const { t } = useTranslation('applications');
-  const navigation = useNavigation();
+  const openCollaboration = useOpenCollaboration();
   const awaitWithToast = useToastedRequest();
   const dismissal = useDismissInvitation(invitation.id);
   const { collaboration, role, owner, createdAt } = invitation;
@@ -19,11 +19,7 @@ export function InvitationCard({ invitation, onApply }) {
       <RoleLink
         collaboration={collaboration}
         role={role}
-        onPress={() =>
-          navigation.navigate('CollaborationDetail', {
-            collaborationId: collaboration.id,
-          })
-        }
+        onPress={() => openCollaboration(collaboration.id)}
       />
       <Text variant="caption" color="muted">
         {t('invitations.invitedBy', {

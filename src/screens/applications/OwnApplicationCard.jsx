@@ -1,12 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
-import { Tag, TagRow } from '../../components/display/Tag';
+import { TagRow } from '../../components/display/Tag';
 import { Text } from '../../components/display/Text';
 import { Card } from '../../components/layout/Card';
 import { formatTimeAgo } from '../../utils/dates';
 import { getShortName } from '../../utils/text';
+import { useOpenCollaboration } from '../discover/useOpenCollaboration';
 import {
   ApplicationStatusTag,
   DeclineNote,
@@ -17,7 +17,7 @@ import { useWithdrawApplication } from './useWithdrawApplication';
 
 export function OwnApplicationCard({ application }) {
   const { t } = useTranslation('applications');
-  const navigation = useNavigation();
+  const openCollaboration = useOpenCollaboration();
   const withdrawApplication = useWithdrawApplication();
   const { collaboration, role, owner, status, declineNote } = application;
   const isPending = status === 'pending';
@@ -27,11 +27,7 @@ export function OwnApplicationCard({ application }) {
       <RoleLink
         collaboration={collaboration}
         role={role}
-        onPress={() =>
-          navigation.navigate('CollaborationDetail', {
-            collaborationId: collaboration.id,
-          })
-        }
+        onPress={() => openCollaboration(collaboration.id)}
       />
       {isWaitingForSeat && (
         <Text variant="caption" color="muted">
@@ -48,13 +44,9 @@ export function OwnApplicationCard({ application }) {
         <View className="flex-1">
           <TagRow>
             <ApplicationStatusTag status={status} />
-            {isWaitingForSeat ? (
-              <Tag label={t('roleFull')} />
-            ) : (
-              <Text variant="caption" color="muted">
-                {formatTimeAgo(application.decidedAt ?? application.createdAt)}
-              </Text>
-            )}
+            <Text variant="caption" color="muted">
+              {formatTimeAgo(application.decidedAt ?? application.createdAt)}
+            </Text>
           </TagRow>
         </View>
         {isPending && (

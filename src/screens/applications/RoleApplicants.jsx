@@ -23,7 +23,7 @@ function SeatSummary({ role, onDeclineRest }) {
     <View className="gap-3">
       <View className="flex-row items-center gap-2">
         <Text variant="caption" color="muted">
-          {t('applicants.seatsFilled', { filled, count: seats })}
+          {t('collaborations:seats.filled', { filled, count: seats })}
         </Text>
         <View className="flex-1">
           <ProgressBar value={filled} max={seats} />

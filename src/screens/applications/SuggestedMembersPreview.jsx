@@ -52,6 +52,15 @@ export function SuggestedMembersPreview({ collaborationId, role }) {
             }
           />
         )}
+        {query.data?.length === 0 && (
+          <Button
+            variant="link"
+            label={t('suggested.emptyAction')}
+            onPress={() =>
+              navigation.navigate('CollaborationForm', { collaborationId })
+            }
+          />
+        )}
       </SectionHeader>
       <PreviewRows query={query} role={role} />
     </View>

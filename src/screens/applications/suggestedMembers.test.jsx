@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { APPLICANTS_PATH } from '../../../dev/testing/applicants';
 import { buildApplicant } from '../../../dev/testing/applications';
+import { buildOwnedDetail } from '../../../dev/testing/collaborations';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { pressButton } from '../../../dev/testing/userActions';
 
@@ -49,4 +50,15 @@ test('"See all" lists the members beyond the first three', async () => {
   await pressButton(user, 'See all');
 
   expect(await screen.findByText('Member 3')).toBeOnTheScreen();
+});
+
+test('without suggestions, the owner is led to edit the roles', async () => {
+  const { user } = await renderApp({
+    path: APPLICANTS_PATH,
+    state: { suggestedMembers: [], collaborationDetails: [buildOwnedDetail()] },
+  });
+
+  await pressButton(user, 'Edit roles');
+
+  expect(await screen.findByText('Edit collaboration')).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { useCollaborationAction } from '../../api/collaborations';
 import { useToast } from '../../components/feedback/ToastProvider';
 
 /**
- * `publish(id)` resolves to true once the draft is published. At the plan limit
+ * `publishDraft(id)` resolves to true once the draft is published. At the plan limit
  * it opens Plans and resolves to false. Any other failure rejects.
  */
 export function usePublish() {
@@ -13,7 +13,7 @@ export function usePublish() {
   const showToast = useToast();
   const collaborationAction = useCollaborationAction();
 
-  async function publish(id) {
+  async function publishDraft(id) {
     try {
       await collaborationAction.mutateAsync({ id, action: 'publish' });
     } catch (error) {
@@ -27,5 +27,5 @@ export function usePublish() {
     return true;
   }
 
-  return { publish, isPublishing: collaborationAction.isPending };
+  return { publishDraft, isPublishing: collaborationAction.isPending };
 }

@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/display/Icon';
-import { MemberByline } from '../../components/display/MemberRow';
 import { SkillTags } from '../../components/display/SkillTags';
 import { Tag } from '../../components/display/Tag';
 import { Text } from '../../components/display/Text';
@@ -10,6 +9,7 @@ import { Card } from '../../components/layout/Card';
 import { SplitRow } from '../../components/layout/SplitRow';
 import { TYPE_STYLES } from '../../constants/collaborations';
 import { joinFacts } from '../../utils/facts';
+import { CardFooter } from './CardFooter';
 import { summarizeTerms } from './matchText';
 import { ReasonLine } from './ReasonLine';
 
@@ -23,9 +23,11 @@ function TermsLine({ collaboration }) {
     <SplitRow className="min-h-6 gap-1.5">
       <View className="shrink flex-row items-center gap-1.5">
         <Icon name={icon} size={16} color={tone} />
-        <Text variant="label" color={tone} numberOfLines={2} className="shrink">
-          {summarizeTerms(collaboration)}
-        </Text>
+        <View className="shrink">
+          <Text variant="label" color={tone} numberOfLines={2}>
+            {summarizeTerms(collaboration)}
+          </Text>
+        </View>
       </View>
       {isOwn && <Tag label={t('card.own')} />}
       {!isOwn && matchReasons?.strength && (
@@ -63,18 +65,6 @@ function OtherReasons({ reasons }) {
   return text ? <ReasonLine text={text} /> : null;
 }
 
-function CardFooter({ collaboration: { owner, openSeats } }) {
-  const { t } = useTranslation('discover');
-  return (
-    <SplitRow className="-mb-3 gap-x-2 border-t border-border pt-0.5">
-      <MemberByline member={owner} />
-      <Text variant="caption" color="muted" className="shrink-0">
-        {t('card.openSeats', { count: openSeats })}
-      </Text>
-    </SplitRow>
-  );
-}
-
 /**
  * `collaboration` is a `CollaborationCard` of the API. A preview needs only `title`, `type`,
  * `model`, `need`, `remote`, `city`, `skills`, `openSeats` and `owner`, and no handlers.
@@ -106,7 +96,10 @@ export const CollaborationCard = memo(
           maxCount={MAX_SKILL_COUNT}
           onPressSkill={onPressSkill}
         />
-        <CardFooter collaboration={collaboration} />
+        <CardFooter
+          owner={collaboration.owner}
+          openSeats={collaboration.openSeats}
+        />
       </Card>
     );
   },

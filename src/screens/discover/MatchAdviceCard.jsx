@@ -15,12 +15,12 @@ import { useToast } from '../../components/feedback/ToastProvider';
 import { Card } from '../../components/layout/Card';
 import { LIMITS } from '../../constants/api';
 
-const ENOUGH_MATCHES = 3;
+const MIN_MATCH_COUNT = 3;
 
 /** Returns the index of the first card that doesn't match, or -1 when enough cards do. */
 export function findAdviceIndex(cards) {
   const isMatch = card => !card.isOwn && card.matchReasons.strength;
-  return cards.filter(isMatch).length < ENOUGH_MATCHES
+  return cards.filter(isMatch).length < MIN_MATCH_COUNT
     ? cards.findIndex(card => !card.isOwn && !isMatch(card))
     : -1;
 }

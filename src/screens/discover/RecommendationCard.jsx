@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { IconTile } from '../../components/display/IconTile';
-import { MemberByline } from '../../components/display/MemberRow';
 import { Text } from '../../components/display/Text';
 import { Card } from '../../components/layout/Card';
-import { SplitRow } from '../../components/layout/SplitRow';
 import { TYPE_STYLES } from '../../constants/collaborations';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { joinFacts } from '../../utils/facts';
+import { describeHours } from '../collaborations/descriptions';
+import { CardFooter } from './CardFooter';
 import { summarizeRecommendation, summarizeTerms } from './matchText';
 import { ReasonLine } from './ReasonLine';
 import { useOpenCollaboration } from './useOpenCollaboration';
@@ -28,9 +27,7 @@ function RoleButton({ recommendation, isCompact, children }) {
       onPress={() => openCollaboration(id)}
       className="-m-4 grow gap-1.5 p-4 active:opacity-60"
     >
-      <View
-        className={`flex-row items-center gap-2.5 ${isCompact ? 'pr-5' : ''}`}
-      >
+      <View className="flex-row items-center gap-2.5 pr-5">
         <IconTile {...TYPE_STYLES[collaboration.type]} />
         <View className="flex-1">
           <Text variant="bodyStrong" numberOfLines={numberOfLines}>
@@ -52,60 +49,52 @@ function RoleButton({ recommendation, isCompact, children }) {
   );
 }
 
-function useDismissLabel({ role, collaboration }) {
+function DismissButton({ recommendation, onDismiss }) {
   const { t } = useTranslation('discover');
-  return t('recommendations.dismissRole', {
-    role: role.name,
-    title: collaboration.title,
-  });
+  const { id, role, collaboration } = recommendation;
+  return (
+    <View className="absolute right-0 top-0">
+      <IconButton
+        icon="close"
+        size={18}
+        color="muted"
+        label={t('recommendations.dismissRole', {
+          role: role.name,
+          title: collaboration.title,
+        })}
+        onPress={() => onDismiss(id)}
+      />
+    </View>
+  );
 }
 
 /** The compact form, for the row on Discover. */
 export function RecommendationTile({ recommendation, width, onDismiss }) {
-  const dismissLabel = useDismissLabel(recommendation);
   return (
     <Card className="" style={{ width }}>
       <RoleButton recommendation={recommendation} isCompact />
-      <View className="absolute right-0 top-0">
-        <IconButton
-          icon="close"
-          size={18}
-          color="muted"
-          label={dismissLabel}
-          onPress={() => onDismiss(recommendation.id)}
-        />
-      </View>
+      <DismissButton recommendation={recommendation} onDismiss={onDismiss} />
     </Card>
   );
 }
 
 export function RecommendationCard({ recommendation, onDismiss }) {
-  const { t } = useTranslation('discover');
-  const { id, role, collaboration } = recommendation;
-  const dismissLabel = useDismissLabel(recommendation);
-  const terms = joinFacts(
-    summarizeTerms(collaboration),
-    role.hoursPerWeek &&
-      t('recommendations.hours', { count: role.hoursPerWeek }),
-  );
+  const { role, collaboration } = recommendation;
   return (
     <Card>
       <RoleButton recommendation={recommendation}>
         <Text variant="caption" color="muted" className="mt-1">
-          {terms}
+          {joinFacts(
+            summarizeTerms(collaboration),
+            describeHours(role.hoursPerWeek),
+          )}
         </Text>
       </RoleButton>
-      <SplitRow className="-mb-3 gap-x-1 border-t border-border pt-0.5">
-        <MemberByline member={collaboration.owner} />
-        <View className="-mr-2">
-          <Button
-            variant="link"
-            label={t('recommendations.dismiss')}
-            accessibilityLabel={dismissLabel}
-            onPress={() => onDismiss(id)}
-          />
-        </View>
-      </SplitRow>
+      <CardFooter
+        owner={collaboration.owner}
+        openSeats={role.seats - role.filled}
+      />
+      <DismissButton recommendation={recommendation} onDismiss={onDismiss} />
     </Card>
   );
 }

@@ -7,13 +7,14 @@ import { ScreenFooter } from '../../../components/layout/Screen';
 import { joinFacts } from '../../../utils/facts';
 import { listMissingFields } from '../form/formValidation';
 import { isOwner, isVisitor } from '../permissions';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { usePublish } from '../usePublish';
 
 function DraftButton({ collaboration }) {
   const { t } = useTranslation('collaborations');
   const navigation = useNavigation();
   const showToast = useToast();
-  const { publish, isPublishing } = usePublish();
+  const { publishDraft, isPublishing } = usePublish();
   const collaborationId = collaboration.id;
 
   return listMissingFields(collaboration).length > 0 ? (
@@ -28,7 +29,7 @@ function DraftButton({ collaboration }) {
       label={t('form.publish')}
       isBusy={isPublishing}
       onPress={() =>
-        publish(collaborationId).catch(error => showToast(error.message))
+        publishDraft(collaborationId).catch(error => showToast(error.message))
       }
     />
   );
@@ -40,6 +41,8 @@ function TeamButtons({ collaboration }) {
   const navigation = useNavigation();
   const { id: collaborationId, pendingApplicationCount } = collaboration;
   const hasApplicants = pendingApplicationCount > 0;
+  // With the full label, the owner's two buttons would need two lines.
+  const hasShortLabel = useIsNarrowWindow() && isOwner(collaboration);
 
   function openScreen(name) {
     const previousRoute = navigation.getState().routes.at(-2);
@@ -67,7 +70,7 @@ function TeamButtons({ collaboration }) {
       <View className="grow">
         <Button
           variant={hasApplicants ? 'secondary' : 'primary'}
-          label={t('detail.openWorkspace')}
+          label={t(hasShortLabel ? 'detail.workspace' : 'detail.openWorkspace')}
           onPress={() => openScreen('Workspace')}
         />
       </View>

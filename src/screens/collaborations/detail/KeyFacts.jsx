@@ -8,6 +8,11 @@ import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { formatDateRange } from '../../../utils/dates';
 import { joinFacts } from '../../../utils/facts';
 
+/** Uses no-break spaces within each date, so that the range wraps only at its dash. */
+function formatTimeline(startDate, endDate) {
+  return formatDateRange(startDate, endDate).replace(/ (?=\d)/g, '\u00a0');
+}
+
 function Fact({ icon, label, value, flex }) {
   const { t } = useTranslation('collaborations');
   const isStacked = useIsLargeText();
@@ -43,7 +48,7 @@ export function KeyFacts({ collaboration }) {
         icon="calendar-blank-outline"
         label={t('detail.timeline')}
         flex={4}
-        value={hasTimeline && formatDateRange(startDate, targetEndDate)}
+        value={hasTimeline && formatTimeline(startDate, targetEndDate)}
       />
       <Fact
         icon={remote ? 'earth' : 'map-marker-outline'}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/feedback/Notice';
 import { formatDate } from '../../../utils/dates';
+import { getShortName } from '../../../utils/text';
 import { isRoleFull } from '../../applications/seats';
 import { listMissingFields } from '../form/formValidation';
 import { isVisitor } from '../permissions';
@@ -45,7 +46,7 @@ export function StatusNotice({ collaboration }) {
   }
   const { owner, endedAt } = collaboration;
   const textValues = {
-    name: owner.displayName,
+    name: getShortName(owner),
     date: endedAt && formatDate(endedAt),
     fields: listMissingFields(collaboration)
       .map(name => t(`detail.missingFields.${name}`))

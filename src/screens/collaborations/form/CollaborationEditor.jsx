@@ -40,6 +40,7 @@ export function CollaborationEditor({ collaboration, unsavedWork }) {
   const editor = {
     title: collaboration ? editTitle : t('form.newTitle'),
     isDraft,
+    isStarted: collaboration?.status === 'in_progress',
     isRestored: Boolean(saved.restoredBase),
     saveValues,
     closeEditor: () => navigation.goBack(),

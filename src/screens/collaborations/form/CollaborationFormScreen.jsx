@@ -18,7 +18,7 @@ function useFirstFreshData(query) {
   return data;
 }
 
-export function CollaborationFormScreen({ route }) {
+export function CollaborationFormScreen({ navigation, route }) {
   const collaborationId = route.params?.collaborationId;
   const { t } = useTranslation('collaborations');
   const query = useCollaboration(collaborationId);
@@ -44,6 +44,11 @@ export function CollaborationFormScreen({ route }) {
             tone="neutral"
             title={t('form.locked.title')}
             message={t('form.locked.message')}
+            action={{
+              label: t('form.locked.action'),
+              onPress: () =>
+                navigation.popTo('CollaborationDetail', { collaborationId }),
+            }}
           />
         ) : (
           <QueryFallback query={query} />

@@ -31,6 +31,7 @@ function MilestoneEditor({ path, removeButton }) {
         label={t('form.milestones.name')}
         placeholder={t('form.milestones.namePlaceholder')}
         limits={TITLE_LIMITS}
+        isWrapping
       />
       <DateField
         name={`${path}.dueDate`}
@@ -57,7 +58,7 @@ function RescheduleOffer() {
     return null;
   }
   return (
-    <View className="-mx-5">
+    <View className="overflow-hidden rounded-control">
       <Banner
         icon="calendar-alert"
         message={t('form.milestones.outside', { count: outsideCount })}

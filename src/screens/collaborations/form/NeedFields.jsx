@@ -64,6 +64,7 @@ export function NeedFields() {
           text: t(`${exampleKey}.titleExample`),
         })}
         limits={limits.title}
+        isWrapping
       />
       <TextField
         name="need"

@@ -33,7 +33,7 @@ export function TemplateOffer({ type }) {
   }
 
   return (
-    <View className="min-h-16 flex-row items-center gap-2.5 rounded-control bg-primaryTint py-2 pl-3.5 pr-1.5">
+    <View className="min-h-16 flex-row items-center gap-2.5 rounded-control bg-primaryTint py-2 px-3.5">
       <Icon
         name={isApplied ? 'check-circle' : 'auto-fix'}
         size={20}
@@ -53,11 +53,13 @@ export function TemplateOffer({ type }) {
         </Text>
       </View>
       {!isApplied && (
-        <Button
-          variant="link"
-          label={t('form.template.use')}
-          onPress={applyTemplate}
-        />
+        <View className="-mr-2">
+          <Button
+            variant="link"
+            label={t('form.template.use')}
+            onPress={applyTemplate}
+          />
+        </View>
       )}
     </View>
   );

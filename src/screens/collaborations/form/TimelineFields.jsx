@@ -7,6 +7,7 @@ import { SectionHeader } from '../../../components/layout/Headers';
 import { appendTags } from '../../../utils/tags';
 import { isRoleFull } from '../../applications/seats';
 import { CollaborationCard } from '../../discover/CollaborationCard';
+import { useEditor } from './EditorContext';
 import { MilestoneFields } from './MilestoneFields';
 import { useFormValues } from './useFormValues';
 
@@ -39,6 +40,7 @@ function CardPreview({ values }) {
 export function TimelineFields() {
   const { t } = useTranslation('collaborations');
   const values = useFormValues();
+  const { isStarted } = useEditor();
   return (
     <>
       <View className="flex-row flex-wrap gap-3">
@@ -54,7 +56,7 @@ export function TimelineFields() {
         </View>
       </View>
       <MilestoneFields />
-      <CardPreview values={values} />
+      {!isStarted && <CardPreview values={values} />}
     </>
   );
 }

@@ -77,6 +77,12 @@ test('milestones outside the dates can be spaced evenly', async () => {
   ]);
 });
 
+test('a started collaboration has no preview, because Discover omits it', async () => {
+  await renderStep(4, { status: 'in_progress' });
+
+  expect(screen.queryByText('Preview')).toBeNull();
+});
+
 describe('the base of an edited list', () => {
   const FIRST_PILOT = { ...PILOT, title: 'First pilot' };
 
@@ -143,6 +149,17 @@ test("another member's collaboration cannot be edited", async () => {
   });
 
   expect(await screen.findByText("This can't be edited")).toBeOnTheScreen();
+});
+
+test('a collaboration that cannot be edited leads to its Detail', async () => {
+  const { user } = await renderApp({
+    state: { collaborationDetails: [buildDetail()] },
+    path: 'collaboration-form/clinics',
+  });
+
+  await pressButton(user, 'View collaboration');
+
+  expect(await screen.findByText(buildDetail().need)).toBeOnTheScreen();
 });
 
 describe('input as people type it', () => {

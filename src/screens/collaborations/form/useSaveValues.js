@@ -36,7 +36,7 @@ export function useSaveValues(collaboration, unsavedWork) {
   const showToast = useToast();
   const { interests } = useCurrentMember();
   const saveCollaboration = useSaveCollaboration();
-  const { publish } = usePublish();
+  const { publishDraft } = usePublish();
   const [saved, setSaved] = useState(() => ({
     id: collaboration?.id,
     clientId: unsavedWork?.clientId ?? createUuid(),
@@ -65,7 +65,7 @@ export function useSaveValues(collaboration, unsavedWork) {
     setSaved({ id, clientId: saved.clientId, values });
     if (!shouldPublish || status !== 'draft') {
       showToast(t(status === 'draft' ? 'form.draftSaved' : 'form.saved'));
-    } else if (!(await publish(id))) {
+    } else if (!(await publishDraft(id))) {
       return;
     }
     // The member can close the form while the request is in flight.

@@ -5,9 +5,11 @@ import { Icon } from '../../../components/display/Icon';
 import { Text } from '../../../components/display/Text';
 import { MAX_COMPACT_FONT_SCALE } from '../../../constants/tokens';
 import { joinFacts } from '../../../utils/facts';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 function ActionTile({ screen, icon, label, className }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   return (
     <Pressable
       role="button"
@@ -16,7 +18,7 @@ function ActionTile({ screen, icon, label, className }) {
     >
       <Icon name={icon} size={22} color="onPrimary" />
       <Text
-        variant="label"
+        variant={isNarrow ? 'tag' : 'label'}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         color="onPrimary"
         className="text-center"

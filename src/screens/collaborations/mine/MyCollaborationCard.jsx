@@ -94,8 +94,9 @@ export function MyCollaborationCard({ collaboration }) {
   const navigation = useNavigation();
   const { id, title, type, status, roleName, teammates, workspace } =
     collaboration;
-  // An owner who is still recruiting needs Detail. A team at work needs its workspace.
-  const isAtWork = status === 'in_progress' || (status === 'open' && roleName);
+  // The owner of an open collaboration is still recruiting, so their card opens Detail.
+  const opensWorkspace =
+    status === 'in_progress' || (status === 'open' && roleName);
   const openScreen = name => navigation.navigate(name, { collaborationId: id });
   useWorkspaceRoom(id, { enabled: isActive(collaboration) });
 
@@ -103,7 +104,7 @@ export function MyCollaborationCard({ collaboration }) {
     <View>
       <Card
         onPress={() =>
-          openScreen(isAtWork ? 'Workspace' : 'CollaborationDetail')
+          openScreen(opensWorkspace ? 'Workspace' : 'CollaborationDetail')
         }
       >
         <View className="flex-row items-center gap-3">
