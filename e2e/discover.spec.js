@@ -108,7 +108,7 @@ test('a dismissed recommendation stays away after a restart', async ({
 
   await expect(getRecommendation(page)).toBeHidden();
   const restartedPage = await openApp(member, '/recommendations');
-  await expect(restartedPage.getByText('No recommendations yet')).toBeVisible();
+  await expect(restartedPage.getByText('No roles for you yet')).toBeVisible();
 });
 
 test('a collaboration saved on Detail appears under Saved', async ({

@@ -116,17 +116,51 @@ test('empty, loading, failed and unavailable', async ({ openApp }) => {
   );
 
   const decisionsRequest = page.waitForRequest(/status=decided/);
-  let heldRoute;
+  let pendingRoute;
   await page.route(/status=decided/, route => {
-    heldRoute = route;
+    pendingRoute = route;
   });
   await pressButton(page, 'Past decisions');
   await decisionsRequest;
   await captureScreen(page, 'applications-loading');
 
   await page.route(/status=decided/, route => route.fulfill({ status: 500 }));
-  await heldRoute.fulfill({ status: 500 });
+  await pendingRoute.fulfill({ status: 500 });
   await captureOnceVisible(page, "didn't load", 'applications-error');
+});
+
+test('no decisions, no suggestions, offline and ended', async ({ openApp }) => {
+  const owner = await createMember();
+  const { id, roles } = await publishCollaboration(owner, {
+    roles: [{ name: 'Falconer', skills: ['Falconry'] }],
+  });
+  const path = `/collaborations/${id}`;
+  await captureOnceVisible(
+    await openApp(owner, `${path}/decisions`),
+    'No decisions yet',
+    'applications-past-decisions-empty',
+  );
+  await captureOnceVisible(
+    await openApp(owner, `${path}/roles/${roles[0].id}/suggested-members`),
+    'No suggestions yet',
+    'applications-suggested-members-empty',
+  );
+
+  const page = await openApp(owner, `${path}/applicants`);
+  await page.getByText('Nobody else lists').waitFor();
+  await page.context().setOffline(true);
+  await captureOnceVisible(
+    page,
+    'last synced',
+    'applications-applicants-offline',
+  );
+
+  await owner.api.post(`${path}/cancel`);
+  await captureOnceVisible(
+    await openApp(owner, `${path}/applicants`),
+    'Applications are closed',
+    'applications-applicants-ended',
+  );
 });
 
 test('the longest text', async ({ openApp }) => {

@@ -1,3 +1,4 @@
+const { API_PORT } = require('../support/addresses');
 const {
   applyToRole,
   createMember,
@@ -5,10 +6,9 @@ const {
   publishCollaboration,
   signInDemoMember,
 } = require('../support/api');
-const { NEW_COLLABORATION_PATH } = require('../support/collaborationForm');
 const { test } = require('../support/fixtures');
-const { getField, pressButton } = require('../support/locators');
 const { captureScreen } = require('./capture');
+const { scrollToText } = require('./scrolling');
 
 test.use({ hasDemoData: true });
 
@@ -24,63 +24,6 @@ async function openDetail(openApp, member, { id }) {
   await page.getByText('Timeline').waitFor();
   return page;
 }
-
-function scrollToText(page, text) {
-  return page
-    .getByText(text, { exact: true })
-    .last()
-    .evaluate(element => element.scrollIntoView());
-}
-
-test('the form', async ({ openApp }) => {
-  const maya = await signInDemoMember('maya');
-  const page = await openApp(maya, NEW_COLLABORATION_PATH);
-  await pressButton(page, 'Next');
-  await captureScreen(page, 'form-1-errors');
-
-  await page.getByRole('radio', { name: 'Project' }).click();
-  await getField(page, 'Title').fill('Booking app for rural clinics');
-  await getField(page, 'What you need').fill(
-    'Twelve clinics still book by phone. We need a simple app that works on a weak signal.',
-  );
-  await captureScreen(page, 'form-1');
-
-  await pressButton(page, 'Next');
-  await captureScreen(page, 'form-2-empty');
-
-  await page.getByRole('button', { name: 'Back' }).click();
-  await pressButton(page, 'Use template');
-  await pressButton(page, 'Next');
-  await page.getByRole('button', { name: /^Developer/ }).click();
-  await captureScreen(page, 'form-2');
-
-  await pressButton(page, 'Next');
-  await captureScreen(page, 'form-3');
-
-  await pressButton(page, 'Next');
-  await captureScreen(page, 'form-4');
-
-  await page.getByRole('button', { name: /^Target end date/ }).click();
-  await captureScreen(page, 'form-4-calendar');
-
-  await page.getByRole('radio', { checked: true }).last().click();
-
-  await pressButton(page, 'Add another milestone');
-  await scrollToText(page, 'Milestone');
-  await page.context().setOffline(true);
-  await captureScreen(page, 'form-4-milestone');
-
-  await pressButton(page, 'Publish');
-  await captureScreen(page, 'form-4-offline');
-
-  await page.context().setOffline(false);
-  await pressButton(page, 'Close');
-  await captureScreen(page, 'form-leave');
-
-  await page.getByRole('button', { name: /^Finish later/ }).click();
-  await pressButton(page, 'Start');
-  await captureScreen(page, 'form-restored');
-});
 
 test('Detail for a visitor', async ({ openApp }) => {
   const maya = await signInDemoMember('maya');
@@ -136,6 +79,21 @@ test('Detail for an applicant, with the longest text', async ({ openApp }) => {
   await captureScreen(page, 'detail-applications');
 });
 
+test('Detail while loading and after a failure', async ({ openApp }) => {
+  const { id } = await publishCollaboration(await createMember());
+  const detailUrl = `http://*:${API_PORT}/collaborations/${id}`;
+  const page = await openApp(await createMember());
+  await page.route(detailUrl, () => {});
+  await page.goto(`/collaborations/${id}`);
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'detail-loading');
+
+  await page.route(detailUrl, route => route.fulfill({ status: 500 }));
+  await page.reload();
+  await page.getByText("That didn't load").waitFor();
+  await captureScreen(page, 'detail-error');
+});
+
 test('Detail for the owner', async ({ openApp }) => {
   const maya = await signInDemoMember('maya');
   for (const status of ['draft', 'open', 'in_progress']) {
@@ -166,6 +124,9 @@ test('My collaborations without data', async ({ openApp }) => {
   const page = await openApp(await createMember(), '/collaborations');
   await page.getByText('Have an idea?').waitFor();
   await captureScreen(page, 'mine-empty');
+
+  await page.getByRole('radio', { name: 'Joined' }).click();
+  await captureScreen(page, 'mine-joined-empty');
 
   let failRequests;
   const failure = new Promise(resolve => {

@@ -28,7 +28,10 @@ test.describe('with demo data', () => {
 
     await page.context().setOffline(false);
     await pressButton(page, 'See all');
-    await page.getByText('Not interested').first().click();
+    await page
+      .getByRole('button', { name: /^Not interested/ })
+      .first()
+      .click();
     await captureScreen(page, 'discover-recommendations');
   });
 
@@ -76,7 +79,7 @@ test('empty states', async ({ openApp }) => {
   await captureScreen(page, 'discover-nothing-saved');
 
   const recommendationsPage = await openApp(member, '/recommendations');
-  await waitForHeading(recommendationsPage, 'No recommendations yet');
+  await waitForHeading(recommendationsPage, 'No roles for you yet');
   await captureScreen(recommendationsPage, 'discover-no-recommendations');
 });
 
@@ -91,6 +94,11 @@ test('loading and error', async ({ openApp }) => {
   await page.getByRole('searchbox').fill('designer');
   await waitForHeading(page, "That didn't load");
   await captureScreen(page, 'discover-error');
+
+  await page.context().setOffline(true);
+  await page.getByRole('searchbox').fill('designers');
+  await waitForHeading(page, "You're offline");
+  await captureScreen(page, 'discover-offline-search');
 });
 
 test('longest text', async ({ openApp }) => {
@@ -133,5 +141,7 @@ test('longest text', async ({ openApp }) => {
 
 test('share page', async ({ page }) => {
   await page.goto(`${API_URL}/share/collaborations/${crypto.randomUUID()}`);
-  await page.screenshot({ path: 'screenshots/light-390/discover-share.png' });
+  // captureScreen checks the element with this id.
+  await page.evaluate(() => document.body.setAttribute('id', 'phone'));
+  await captureScreen(page, 'discover-share');
 });
