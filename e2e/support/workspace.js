@@ -29,4 +29,8 @@ async function sendMessage(page, body) {
   await pressButton(page, 'Send');
 }
 
-module.exports = { addTask, openTab, sendMessage, startTeam };
+function getPendingTag(page) {
+  return page.getByText('pending', { exact: true });
+}
+
+module.exports = { addTask, getPendingTag, openTab, sendMessage, startTeam };
