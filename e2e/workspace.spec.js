@@ -3,14 +3,13 @@ const { expect, test } = require('./support/fixtures');
 const { getField, pressButton } = require('./support/locators');
 const {
   addTask,
+  getPendingTag,
   openTab,
   sendMessage,
   startTeam,
 } = require('./support/workspace');
 
 const READ_ONLY_NOTICE = 'Completed. This workspace is read-only.';
-
-const getPendingTag = page => page.getByText('pending', { exact: true });
 
 async function openTasks(openApp, member, link) {
   const page = await openApp(member, link);
@@ -87,6 +86,26 @@ test("check 6: completing makes the workspace read-only on both members' devices
     await expect(getField(page, 'Message the team')).toBeHidden();
   }
 });
+
+for (const states of [['doing'], ['doing', 'todo']]) {
+  test(`a new task is in view among 25 tasks in ${states.join(' and ')}`, async ({
+    openApp,
+  }) => {
+    const { owner, apiPath, link } = await startTeam();
+    for (let index = 0; index < 25; index++) {
+      await owner.api.post(`${apiPath}/tasks`, {
+        clientId: `task-${index}`,
+        title: `Task ${index}`,
+        state: states[index % states.length],
+      });
+    }
+    const page = await openApp(owner, link);
+
+    await addTask(page, 'Book the room');
+
+    await expect(page.getByText('Book the room')).toBeInViewport();
+  });
+}
 
 test('a message reaches a teammate live, with an unread count', async ({
   openApp,

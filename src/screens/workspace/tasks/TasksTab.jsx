@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, SectionList, View } from 'react-native';
 import { useTaskActions, useTasks } from '../../../api/tasks';
@@ -18,6 +18,9 @@ import { applyQueuedItems, groupTasks, TASK_FILTERS } from './taskList';
 import { TaskGroupHeader, TaskListHeader } from './TaskListHeader';
 import { TaskRow, TaskRowFrame } from './TaskRow';
 import { TaskSheet } from './TaskSheet';
+
+// The fraction of the list's height that stays above the To do group. The keyboard covers the lower half.
+const NEW_TASK_VIEW_POSITION = 0.2;
 
 function EmptyTasks({ hasTasks, filter, onClearFilter }) {
   const { t } = useTranslation('workspace');
@@ -55,6 +58,8 @@ export function TasksTab() {
     isReadOnly ? [] : ['done'],
   );
   const [editedTask, setEditedTask] = useState(null);
+  const listRef = useRef();
+  const hasNewTaskRef = useRef(false);
   const draftName = getDraftName('task', collaborationId);
 
   const tasks = useMemo(
@@ -75,11 +80,33 @@ export function TasksTab() {
     });
     setFilter(isMine ? 'mine' : 'everyone');
     setCollapsedStates(collapsedStates.filter(state => state !== 'todo'));
+    hasNewTaskRef.current = true;
+  }
+
+  /** A new task heads the To do group, whose position is known only after layout. */
+  function scrollToNewTask() {
+    const sectionIndex = sections.findIndex(({ key }) => key === 'todo');
+    if (hasNewTaskRef.current && sectionIndex >= 0) {
+      hasNewTaskRef.current = false;
+      listRef.current.scrollToLocation({
+        sectionIndex,
+        itemIndex: 0,
+        viewPosition: NEW_TASK_VIEW_POSITION,
+      });
+    }
+  }
+
+  function scrollToEstimatedOffset({ index, averageItemLength }) {
+    listRef.current
+      .getScrollResponder()
+      .scrollTo({ y: index * averageItemLength });
   }
 
   const renderList = () => (
     <SectionList
+      ref={listRef}
       sections={sections}
+      onScrollToIndexFailed={scrollToEstimatedOffset}
       keyExtractor={task => task.clientId}
       renderSectionHeader={({ section }) => (
         <TaskGroupHeader
@@ -93,6 +120,7 @@ export function TasksTab() {
         <TaskRowFrame
           isFirst={index === 0}
           isLast={index === section.taskCount - 1}
+          onLayout={scrollToNewTask}
         >
           <TaskRow
             task={item}

@@ -46,7 +46,7 @@ export const TASK_FILTERS = {
   overdue: isOverdue,
 };
 
-/** Returns SectionList sections. The newest task is first, where quick add leaves it in view. */
+/** Returns SectionList sections. The newest task of each is first. */
 export function groupTasks(tasks, collapsedStates) {
   return STATE_ORDER.map(state => {
     const stateTasks = tasks.filter(task => task.state === state).reverse();

@@ -121,7 +121,7 @@ test('a filter without results offers Clear filters', async () => {
 test.each([
   ['todo', 'Start', 'doing'],
   ['doing', 'Finish', 'done'],
-])('one tap moves a %s task on', async (state, verb, expectedState) => {
+])('one tap advances a %s task', async (state, verb, expectedState) => {
   const { user, server } = await openTasks({ title: 'Task A', state });
 
   await pressButton(user, `${verb} Task A`);
