@@ -1,11 +1,16 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../constants/tokens';
 import { useDraft } from '../../hooks/useDraft';
+import { countCharacters } from '../../utils/text';
 import { validateText } from '../../utils/validation';
 import { IconButton } from '../controls/IconButton';
 import { TextInput } from '../controls/TextInput';
 import { FieldFrame } from './FieldFrame';
+
+// The counter appears at this fraction of the maximum length.
+const COUNTER_THRESHOLD = 0.9;
 
 /**
  * An input with a submit button. Its unsent text is stored under `draftName`, and only this
@@ -22,12 +27,17 @@ export function Composer({
   onSubmit,
   ...props
 }) {
+  const { t } = useTranslation();
   const { draft = '', saveDraft } = useDraft(draftName);
   const [submitError, setSubmitError] = useState();
   const text = draft.trim();
   const validationError = text ? validateText(text, limits) : undefined;
   const isValid = text !== '' && !validationError;
   const error = validationError ?? submitError;
+  const characterCount = countCharacters(text);
+  const counter =
+    characterCount >= COUNTER_THRESHOLD * limits.maxLength &&
+    t('characterCounter', { used: characterCount, max: limits.maxLength });
 
   function changeText(nextText) {
     setSubmitError(undefined);
@@ -47,7 +57,7 @@ export function Composer({
   }
 
   return (
-    <FieldFrame error={error}>
+    <FieldFrame error={error} counter={counter}>
       <View className="flex-row items-end gap-2.5">
         <View className="flex-1">
           <TextInput

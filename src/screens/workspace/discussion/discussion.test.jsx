@@ -128,6 +128,14 @@ test('a message over the limit is explained and not sent', async () => {
   expect(getPayloads(server, 'message:send')).toEqual([]);
 });
 
+test('a message near the limit shows its length', async () => {
+  const { user } = await openDiscussion();
+
+  await user.paste(screen.getByLabelText('Message the team'), 'a'.repeat(1900));
+
+  expect(screen.getByText('1,900/2,000')).toBeOnTheScreen();
+});
+
 test('an emoji counts as one character', async () => {
   const { user, server } = await openDiscussion();
 
