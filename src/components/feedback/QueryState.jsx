@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -10,7 +11,7 @@ export function hasUsableData({ data, error }) {
   return data !== undefined && !error?.isUnavailable;
 }
 
-export function NotFoundState({ message }) {
+export function NotFoundState({ message, action }) {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -18,8 +19,20 @@ export function NotFoundState({ message }) {
       tone="neutral"
       title={t('states.notFoundTitle')}
       message={message}
+      action={action}
     />
   );
+}
+
+function UnavailableState({ message }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const goBack = navigation.canGoBack() && {
+    label: t('actions.goBack'),
+    variant: 'secondary',
+    onPress: () => navigation.goBack(),
+  };
+  return <NotFoundState message={message} action={goBack} />;
 }
 
 /** What to show in place of a query's data: loading, offline, not found or error. */
@@ -43,7 +56,7 @@ export function QueryFallback({ query, skeleton = <Skeleton /> }) {
     );
   }
   if (query.error?.isUnavailable) {
-    return <NotFoundState message={query.error.message} />;
+    return <UnavailableState message={query.error.message} />;
   }
   if (query.error) {
     return (

@@ -22,8 +22,8 @@ async function chooseAction(user, menuLabel, actionLabel) {
   await user.press(await screen.findByText(actionLabel));
 }
 
-/** Holds the upvote request, and returns a function that fails it. */
-function holdUpvoteRequest(server) {
+/** Leaves the upvote request pending, and returns a function that fails it. */
+function delayUpvoteRequest(server) {
   let rejectRequest;
   server.setRoute(
     'PUT /threads/:id/upvote',
@@ -54,7 +54,7 @@ test("an answer shows its author's Trust Score", async () => {
 
 test('an upvote shows before the server replies', async () => {
   const { user, server } = await openThread();
-  holdUpvoteRequest(server);
+  delayUpvoteRequest(server);
 
   await user.press(screen.getByLabelText('Upvote thread, 4 so far'));
 
@@ -63,7 +63,7 @@ test('an upvote shows before the server replies', async () => {
 
 test('a failed upvote rolls back and says why', async () => {
   const { user, server } = await openThread();
-  const failRequest = holdUpvoteRequest(server);
+  const failRequest = delayUpvoteRequest(server);
   await user.press(screen.getByLabelText('Upvote thread, 4 so far'));
 
   await failRequest();
@@ -184,6 +184,16 @@ test.each([
   await openThread({ ...OWN, ...fields });
 
   expect(screen.getByText(notice)).toBeOnTheScreen();
+});
+
+test('Go back leaves an unavailable thread', async () => {
+  const { user } = await renderApp({ path: 'threads/absent' });
+
+  await user.press(await screen.findByText('Go back'));
+
+  expect(
+    await screen.findByRole('heading', { name: 'Discover' }),
+  ).toBeOnTheScreen();
 });
 
 test('an unavailable thread says so', async () => {
