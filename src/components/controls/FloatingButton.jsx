@@ -2,12 +2,18 @@ import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, RADII } from '../../constants/tokens';
+import { FONTS, GUTTER, RADII } from '../../constants/tokens';
 import { useTheme } from '../../theme/ThemeProvider';
 import { useToastClearance } from '../feedback/ToastProvider';
 
 const HEIGHT = 56;
 const BOTTOM_MARGIN = 16;
+// FAB has no label style, so the font of a primary Button is passed through its theme.
+const LABEL_THEME = {
+  fonts: {
+    labelLarge: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },
+  },
+};
 
 /** The main action of a tab's screen. */
 export function FloatingButton({ label, icon, onPress }) {
@@ -20,6 +26,7 @@ export function FloatingButton({ label, icon, onPress }) {
       icon={icon}
       onPress={onPress}
       color={colors.onPrimary}
+      theme={LABEL_THEME}
       labelMaxFontSizeMultiplier={1.6}
       style={[styles.button, { backgroundColor: colors.primary }]}
     />

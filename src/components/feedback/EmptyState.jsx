@@ -16,7 +16,7 @@ function IconCircle({ icon, tone }) {
   );
 }
 
-/** `action` holds Button props. `illustration` replaces the icon. */
+/** `action` and `secondaryAction` hold Button props. `illustration` replaces the icon. */
 export function EmptyState({
   icon,
   tone = 'primary',
@@ -24,6 +24,7 @@ export function EmptyState({
   title,
   message,
   action,
+  secondaryAction,
 }) {
   return (
     <View className="grow items-center justify-center gap-2 px-5 py-8">
@@ -43,6 +44,7 @@ export function EmptyState({
           <Button {...action} />
         </View>
       )}
+      {secondaryAction && <Button variant="link" {...secondaryAction} />}
     </View>
   );
 }

@@ -82,9 +82,8 @@ export function AnswerCard({ answer, canAccept }) {
     <View
       className={`gap-1 rounded-card border bg-surface px-4 pb-3 pt-1.5 ${isAccepted ? 'border-success' : 'border-border'}`}
     >
-      <View className="-mr-3 flex-row items-center gap-2">
+      <View className="-mr-3 flex-row items-center justify-between">
         <MemberByline member={author} />
-        <View className="grow" />
         <PostMenu
           post={answer}
           label={t('answer.options', { name: author.displayName })}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useThreads } from '../../api/threads';
-import { Button } from '../../components/controls/Button';
 import { FloatingButton } from '../../components/controls/FloatingButton';
 import { SearchInput } from '../../components/controls/SearchInput';
 import { Text } from '../../components/display/Text';
@@ -39,36 +38,30 @@ function ThreadCount({ page, isLoading }) {
 
 function NoThreads({ isFiltered, onClearFilters, onStart }) {
   const { t } = useTranslation('community');
+  const startAction = {
+    label: t('newThread'),
+    icon: 'pencil',
+    onPress: onStart,
+  };
   return isFiltered ? (
-    <View className="grow justify-center">
-      <View className="items-center">
-        <EmptyState
-          icon="magnify"
-          tone="neutral"
-          title={t('list.noResultsTitle')}
-          message={t('list.noResultsMessage')}
-          action={{
-            label: t('actions.clearFilters'),
-            variant: 'secondary',
-            onPress: onClearFilters,
-          }}
-        />
-        <View className="-mt-6">
-          <Button
-            variant="link"
-            icon="pencil"
-            label={t('newThread')}
-            onPress={onStart}
-          />
-        </View>
-      </View>
-    </View>
+    <EmptyState
+      icon="magnify"
+      tone="neutral"
+      title={t('list.noResultsTitle')}
+      message={t('list.noResultsMessage')}
+      action={{
+        label: t('actions.clearFilters'),
+        variant: 'secondary',
+        onPress: onClearFilters,
+      }}
+      secondaryAction={startAction}
+    />
   ) : (
     <EmptyState
       icon="forum-outline"
       title={t('list.emptyTitle')}
       message={t('list.emptyMessage')}
-      action={{ label: t('newThread'), icon: 'pencil', onPress: onStart }}
+      action={startAction}
     />
   );
 }

@@ -20,7 +20,7 @@ import { PostMenu } from './PostMenu';
 import { ThreadPost } from './ThreadPost';
 
 // Scrolling to the answers stops this far before them, which keeps their heading in view.
-const ANSWERS_HEADING_HEIGHT = 44;
+const ANSWERS_HEADING_HEIGHT = 32;
 
 function AnswerComposer({ threadId, onPosted }) {
   const { t } = useTranslation('community');
@@ -124,7 +124,9 @@ export function ThreadScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <ScreenHeader title={thread && t(`kinds.${thread.kind}.name`)}>
+      <ScreenHeader
+        title={t(thread ? `kinds.${thread.kind}.name` : 'thread.title')}
+      >
         {thread && (
           <PostMenu
             post={thread}

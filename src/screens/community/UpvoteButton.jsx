@@ -6,7 +6,8 @@ import { Icon } from '../../components/display/Icon';
 import { Text } from '../../components/display/Text';
 import { useToast } from '../../components/feedback/ToastProvider';
 
-const LAYOUT_CLASSES = 'min-h-11 flex-row items-center gap-1.5';
+const LAYOUT_CLASSES =
+  'min-h-11 flex-row items-center gap-1.5 rounded-full border px-4';
 
 function UpvoteCount({ count, icon = 'arrow-up', color }) {
   return (
@@ -32,7 +33,7 @@ export function UpvoteButton({ post }) {
         accessible
         role="img"
         aria-label={t('upvoteCount', { count: upvotes })}
-        className={`${LAYOUT_CLASSES} px-2`}
+        className={`${LAYOUT_CLASSES} border-transparent`}
       >
         <UpvoteCount count={upvotes} color="muted" />
       </View>
@@ -44,7 +45,7 @@ export function UpvoteButton({ post }) {
       aria-checked={isUpvoted}
       aria-label={t(`${getPostType(post)}.upvote`, { count: upvotes })}
       onPress={() => toggleUpvote().catch(error => showToast(error.message))}
-      className={`${LAYOUT_CLASSES} rounded-full border px-4 active:opacity-60 ${
+      className={`${LAYOUT_CLASSES} active:opacity-60 ${
         isUpvoted ? 'border-primary bg-primaryTint' : 'border-border bg-surface'
       }`}
     >

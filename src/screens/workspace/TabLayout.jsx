@@ -73,6 +73,6 @@ export const tabStyles = StyleSheet.create({
     flexGrow: 1,
     paddingHorizontal: GUTTER,
     paddingTop: GAP,
-    paddingBottom: 2 * GUTTER,
+    paddingBottom: GUTTER,
   },
 });

@@ -23,7 +23,12 @@ export function formatTimeUntil(date) {
   if (dayCount < 2) {
     return formatDueDate(date);
   }
-  return dayCount < 21
-    ? t('workspace:due.inDays', { count: dayCount })
-    : t('workspace:due.inWeeks', { count: Math.round(dayCount / 7) });
+  if (dayCount < 21) {
+    return t('workspace:due.inDays', { count: dayCount });
+  }
+  if (dayCount < 90) {
+    return t('workspace:due.inWeeks', { count: Math.round(dayCount / 7) });
+  }
+  const duration = moment.duration(dayCount, 'days').humanize();
+  return t('workspace:due.inDuration', { duration });
 }

@@ -17,6 +17,8 @@ test.each([
   ['2026-03-13', 'Due tomorrow'],
   ['2026-03-24', 'In 12 days'],
   ['2026-04-30', 'In 7 weeks'],
+  ['2026-09-12', 'In 6 months'],
+  ['2028-03-12', 'In 2 years'],
 ])('formatTimeUntil(%s) is "%s"', (date, expected) => {
   expect(formatTimeUntil(date)).toBe(expected);
 });

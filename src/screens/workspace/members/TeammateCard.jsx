@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '../../../components/controls/Button';
 import { IconButton } from '../../../components/controls/IconButton';
 import { LinkedText } from '../../../components/display/LinkedText';
 import { MemberRow } from '../../../components/display/MemberRow';
@@ -35,15 +36,14 @@ export function TeammateCard({ teammate, onEdit }) {
           {t('members.tasks', { count: openTaskCount, done: doneTaskCount })}
         </Text>
         {!isReadOnly && (
-          <View className="-mr-2.5 flex-row">
+          <View className="-mr-2.5 flex-row items-center">
             {isOwner && !isSelf && (
-              <IconButton
-                icon="account-remove-outline"
-                size={22}
-                color="muted"
-                label={t('members.remove', { name })}
-                loading={pendingAction === 'removeMember'}
-                onPress={() => !pendingAction && removeMember(member)}
+              <Button
+                variant="link"
+                label={t('members.remove')}
+                accessibilityLabel={t('members.removeMember', { name })}
+                isBusy={pendingAction === 'removeMember'}
+                onPress={() => removeMember(member)}
               />
             )}
             {(isOwner || isSelf) && (

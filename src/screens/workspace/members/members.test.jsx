@@ -19,7 +19,7 @@ test('each member shows a role and a Trust Score', async () => {
     /Owner.*412/,
   );
   expect(screen.getByRole('link', { name: /Maya/ })).toHaveTextContent(
-    /Researcher · You.*286/,
+    /You · Researcher.*286/,
   );
 });
 
