@@ -1,13 +1,9 @@
-const {
-  createMember,
-  joinRole,
-  publishCollaboration,
-  signInDemoMember,
-} = require('../support/api');
+const { createMember, signInDemoMember } = require('../support/api');
 const { postThread, reportAsNewMembers } = require('../support/community');
 const { test } = require('../support/fixtures');
 const { getField, pressButton } = require('../support/locators');
 const { captureScreen } = require('./capture');
+const { captureQueryStates } = require('./queryStates');
 
 const LONGEST_NAME =
   'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruz';
@@ -37,6 +33,11 @@ test.describe('with demo data', () => {
     await page.getByRole('checkbox', { name: 'Upvote answer' }).first().click();
     await captureScreen(page, 'community-thread');
 
+    await getField(page, 'Write an answer').fill('Agree on vesting first.');
+    await pressButton(page, 'Post answer');
+    await page.getByText('4 answers').waitFor();
+    await captureScreen(page, 'community-new-answer');
+
     await pressButton(page, 'More options');
     await pressButton(page, 'Report thread');
     await page.getByRole('radio', { name: 'Spam' }).click();
@@ -62,51 +63,6 @@ test.describe('with demo data', () => {
     await pressButton(page, 'Edit thread');
     await captureScreen(page, 'community-edit-thread');
   });
-
-  test('moderation queue', async ({ openApp }) => {
-    const moderator = await signInDemoMember('fatima');
-    const page = await openApp(moderator, '/moderation');
-    await page.getByText('3 reports').waitFor();
-    await captureScreen(page, 'moderation-queue');
-
-    await page.getByRole('button', { name: 'Uphold' }).first().click();
-    await captureScreen(page, 'moderation-uphold');
-    await pressButton(page, 'Cancel');
-
-    const { items } = await moderator.api.get('/moderation/queue');
-    for (const { targetType, targetId } of items) {
-      const decision = { targetType, targetId, decision: 'dismiss' };
-      await moderator.api.post('/moderation/decisions', decision);
-    }
-    await page.goto('/moderation');
-    await page.getByText('No open reports').waitFor();
-    await captureScreen(page, 'moderation-queue-empty');
-  });
-
-  test('a reported message', async ({ openApp }) => {
-    const owner = await createMember({ displayName: LONGEST_NAME });
-    const member = await createMember();
-    const collaboration = await publishCollaboration(owner);
-    await joinRole(owner, member, collaboration.roles[0]);
-    const path = `/collaborations/${collaboration.id}/messages`;
-    await member.api.post(path, { clientId: 'a', body: 'I need another day.' });
-    const message = await owner.api.post(path, {
-      clientId: 'b',
-      body: 'You are useless and everybody here knows it.',
-    });
-    await member.api.post('/reports', {
-      targetType: 'message',
-      targetId: message.id,
-      reason: 'Harassment or hate',
-    });
-
-    const page = await openApp(await signInDemoMember('fatima'), '/moderation');
-    await page
-      .getByRole('button', { name: 'Uphold' })
-      .nth(3)
-      .scrollIntoViewIfNeeded();
-    await captureScreen(page, 'moderation-queue-message');
-  });
 });
 
 test('empty states and a new thread', async ({ openApp }) => {
@@ -121,6 +77,9 @@ test('empty states and a new thread', async ({ openApp }) => {
   await pressButton(page, 'New thread');
   await page.getByRole('radio', { name: 'Idea validation' }).click();
   await captureScreen(page, 'community-new-thread');
+
+  await pressButton(page, 'Post thread');
+  await captureScreen(page, 'community-new-thread-invalid');
 
   await getField(page, 'Title').fill('Would cafés rent out their mornings?');
   await pressButton(page, 'Post thread');
@@ -173,17 +132,13 @@ test('the longest text, under review', async ({ openApp }) => {
   await captureScreen(page, 'community-thread-under-review');
 });
 
-test('blocked members', async ({ openApp }) => {
+test('a thread that does not load', async ({ openApp }) => {
   const member = await createMember();
-  const page = await openApp(member, '/settings/blocked');
-  await page.getByText('Nobody is blocked').waitFor();
-  await captureScreen(page, 'moderation-blocked-empty');
-
-  for (const displayName of [LONGEST_NAME, 'Victor Crane']) {
-    const { id } = await createMember({ displayName });
-    await member.api.put(`/members/${id}/block`);
-  }
-  await page.goto('/settings/blocked');
-  await page.getByText('Victor Crane').waitFor();
-  await captureScreen(page, 'moderation-blocked');
+  const path = `/threads/${(await postThread(member)).id}`;
+  await captureQueryStates(
+    await openApp(member),
+    'community-thread',
+    path,
+    path,
+  );
 });
