@@ -1,6 +1,5 @@
 """Everything stored about a member, as one JSON file behind a short-lived link."""
 
-import base64
 from datetime import timedelta
 from typing import Any, NamedTuple
 
@@ -104,11 +103,16 @@ def select_section(section: Section, condition: ColumnElement[bool]) -> ScalarSe
     return select_json_rows(select(*columns).where(condition, section.row_filter))
 
 
+# `encode` breaks its output into lines.
+PHOTO_BASE64 = func.replace(func.encode(Avatar.jpeg, "base64"), "\n", "")
+PHOTO_URL = select(func.concat("data:image/jpeg;base64,", PHOTO_BASE64)).where(
+    Avatar.member_id == MEMBER_ID
+)
 # One statement reads every section, so they are also consistent with each other.
 ALL_SECTIONS = select(
     func.now().label("exportedAt"),
     bindparam("own_member", type_=JSON).label("profile"),
-    bindparam("photo_url", type_=Text).label("photo"),
+    PHOTO_URL.label("photo"),
     *(
         select_section(section, section.column == MEMBER_ID).label(name)
         for name, section in SECTIONS.items()
@@ -137,10 +141,6 @@ async def authenticate_export_token(db: Transaction, token: str) -> Member:
 
 
 async def build_export(db: Transaction, member: Member) -> str:
-    jpeg = await db.scalar(select(Avatar.jpeg).where(Avatar.member_id == member.id))
-    parameters = {
-        "member_id": member.id,
-        "own_member": (await build_own_member(db, member)).model_dump(mode="json"),
-        "photo_url": f"data:image/jpeg;base64,{base64.b64encode(jpeg).decode()}" if jpeg else None,
-    }
+    own_member = await build_own_member(db, member)
+    parameters = {"member_id": member.id, "own_member": own_member.model_dump(mode="json")}
     return (await db.scalars(EXPORT_TEXT, parameters)).one()

@@ -3,7 +3,7 @@ import secrets
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, update
+from sqlalchemy import bindparam, delete, update
 
 from teamwright.auth.models import Challenge
 from teamwright.auth.passwords import hash_password
@@ -25,6 +25,25 @@ Your Teamwright code is {code}
 It works once and expires in 10 minutes. Don't share it with anyone.
 If you didn't ask for it, you can ignore this email.
 """
+
+# One statement checks and counts the attempt, so concurrent attempts cannot pass the limit.
+COUNT_ATTEMPT = (
+    update(Challenge)
+    .where(
+        Challenge.id == bindparam("challenge_id"),
+        Challenge.attempt_count < MAX_ATTEMPTS,
+        Challenge.expires_at > bindparam("now"),
+    )
+    .values(attempt_count=Challenge.attempt_count + 1)
+    .returning(Challenge)
+    .execution_options(synchronize_session=False)
+)
+DELETE_CHALLENGE = (
+    delete(Challenge)
+    .where(Challenge.id == bindparam("challenge_id"))
+    .returning(Challenge.id)
+    .execution_options(dml_strategy="core_only")
+)
 
 
 class UnusableCodeError(InvalidInputError):
@@ -58,17 +77,8 @@ async def create_challenge(db: Transaction, email: str, password: str | None = N
 
 async def redeem_challenge(db: Transaction, challenge_id: UUID, code: str) -> Challenge:
     """Check `code`, delete the challenge and return it."""
-    # One statement checks and counts the attempt, so concurrent attempts cannot pass the limit.
-    challenge = await db.scalar(
-        update(Challenge)
-        .where(
-            Challenge.id == challenge_id,
-            Challenge.attempt_count < MAX_ATTEMPTS,
-            Challenge.expires_at > get_current_time(),
-        )
-        .values(attempt_count=Challenge.attempt_count + 1)
-        .returning(Challenge)
-    )
+    parameters = {"challenge_id": challenge_id, "now": get_current_time()}
+    challenge = (await db.scalars(COUNT_ATTEMPT, parameters)).first()
     if challenge is None:
         raise UnusableCodeError
     await record_attempt(db, CODE_ATTEMPTS_PER_EMAIL, challenge.email)
@@ -76,9 +86,6 @@ async def redeem_challenge(db: Transaction, challenge_id: UUID, code: str) -> Ch
     digest = compute_digest(db.context.settings, f"{challenge_id}:{code}")
     if not hmac.compare_digest(digest, challenge.code_digest):
         raise InvalidInputError({"code": "That code isn't right. Check the email and try again."})
-    deleted_id = await db.scalar(
-        delete(Challenge).where(Challenge.id == challenge_id).returning(Challenge.id)
-    )
-    if deleted_id is None:
+    if await db.scalar(DELETE_CHALLENGE, {"challenge_id": challenge_id}) is None:
         raise UnusableCodeError
     return challenge

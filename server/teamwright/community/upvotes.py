@@ -16,6 +16,12 @@ INSERT_UPVOTE = text("""
     INSERT INTO upvotes (id, post_id, member_id) VALUES (gen_random_uuid(), :post_id, :voter_id)
     ON CONFLICT DO NOTHING RETURNING id
 """)
+DELETE_UPVOTE = (
+    delete(Upvote)
+    .where(Upvote.post_id == bindparam("post_id"), Upvote.member_id == bindparam("voter_id"))
+    .returning(Upvote.id)
+    .execution_options(dml_strategy="core_only")
+)
 UPVOTED_IDS = select(Upvote.post_id).where(
     Upvote.member_id == bindparam("voter_id"), Upvote.post_id.in_(bindparam("post_ids"))
 )
@@ -33,11 +39,7 @@ async def add_upvote(db: Transaction, voter: Member, thread: Thread, post: Post)
 
 
 async def remove_upvote(db: Transaction, voter: Member, thread: Thread, post: Post) -> None:
-    upvote_id = await db.scalar(
-        delete(Upvote)
-        .where(Upvote.post_id == post.id, Upvote.member_id == voter.id)
-        .returning(Upvote.id)
-    )
+    upvote_id = await db.scalar(DELETE_UPVOTE, {"post_id": post.id, "voter_id": voter.id})
     if upvote_id:
         post.upvotes -= 1
         await revoke_points(db, TrustEventKind.UPVOTE_RECEIVED, upvote_id)

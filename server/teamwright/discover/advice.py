@@ -1,11 +1,19 @@
 """What a member could add to their profile to match more collaborations."""
 
-from sqlalchemy import SQLColumnExpression, func, select
+from typing import Any
+
+from sqlalchemy import BindParameter, Select, SQLColumnExpression, all_, func, select
 
 from teamwright.collaborations.listing_models import Listing
 from teamwright.context import Transaction
 from teamwright.discover.schemas import MatchAdvice
-from teamwright.discover.scoring import VIEWER_ID, build_viewer_parameters, is_visible_to_viewer
+from teamwright.discover.scoring import (
+    VIEWER_ID,
+    VIEWER_INTEREST_IDS,
+    VIEWER_SKILL_IDS,
+    build_viewer_parameters,
+    is_visible_to_viewer,
+)
 from teamwright.members.models import Member
 from teamwright.tags.models import Tag
 
@@ -13,10 +21,10 @@ RECENT_LISTING_COUNT = 500
 SUGGESTION_COUNT = 3
 
 
-async def list_missing_tags(
-    db: Transaction, viewer: Member, column: SQLColumnExpression[list[int]], known_ids: list[int]
-) -> list[str]:
-    """Return the most frequent tags in `column` of other members' recent listings."""
+def select_missing_tags(
+    column: SQLColumnExpression[list[int]], known_ids: BindParameter[Any]
+) -> Select[tuple[str]]:
+    """Select the most frequent tags in `column` of other members' recent listings."""
     recent_listings = (
         select(column.label("tag_ids"))
         .where(is_visible_to_viewer(Listing), Listing.owner_id != VIEWER_ID)
@@ -25,20 +33,23 @@ async def list_missing_tags(
         .subquery()
     )
     uses = select(func.unnest(recent_listings.c.tag_ids).label("tag_id")).subquery()
-    names = await db.scalars(
+    return (
         select(Tag.name)
         .join(uses, uses.c.tag_id == Tag.id)
-        .where(Tag.id.not_in(known_ids))
+        .where(Tag.id != all_(known_ids))
         .group_by(Tag.id)
         .order_by(func.count().desc(), Tag.id)
-        .limit(SUGGESTION_COUNT),
-        build_viewer_parameters(viewer),
+        .limit(SUGGESTION_COUNT)
     )
-    return list(names)
+
+
+MISSING_SKILLS = select_missing_tags(Listing.open_skill_ids, VIEWER_SKILL_IDS)
+MISSING_INTERESTS = select_missing_tags(Listing.topic_ids, VIEWER_INTEREST_IDS)
 
 
 async def build_match_advice(db: Transaction, viewer: Member) -> MatchAdvice:
+    parameters = build_viewer_parameters(viewer)
     return MatchAdvice(
-        skills=await list_missing_tags(db, viewer, Listing.open_skill_ids, viewer.skill_ids),
-        interests=await list_missing_tags(db, viewer, Listing.topic_ids, viewer.interest_ids),
+        skills=list(await db.scalars(MISSING_SKILLS, parameters)),
+        interests=list(await db.scalars(MISSING_INTERESTS, parameters)),
     )

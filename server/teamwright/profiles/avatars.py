@@ -4,7 +4,7 @@ from io import BytesIO
 from uuid import UUID, uuid4
 
 from PIL import Image, ImageOps
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from teamwright.context import Transaction
 from teamwright.errors import InvalidInputError, NotFoundError
@@ -23,6 +23,12 @@ UPLOADS_PER_MEMBER = RateLimit(
 )
 TOO_MANY_PIXELS = {"photo": "That photo is too large. Choose a smaller one."}
 NOT_AN_IMAGE = {"photo": "That file isn't a photo we can read. Choose a JPEG or PNG."}
+
+DELETE_AVATAR = (
+    delete(Avatar)
+    .where(Avatar.member_id == bindparam("member_id"))
+    .execution_options(dml_strategy="core_only")
+)
 
 
 def crop_upright_square(photo: bytes) -> Image.Image:
@@ -55,7 +61,7 @@ def encode_avatar(photo: bytes) -> bytes:
 
 async def remove_avatar(db: Transaction, member: Member) -> None:
     await lock_current_member(db, member)
-    await db.execute(delete(Avatar).where(Avatar.member_id == member.id))
+    await db.execute(DELETE_AVATAR, {"member_id": member.id})
     member.avatar_id = None
 
 

@@ -2,7 +2,7 @@ import math
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import delete, text
+from sqlalchemy import bindparam, delete, text
 
 from teamwright.context import Transaction
 from teamwright.database import get_current_time
@@ -21,6 +21,11 @@ COUNT_REQUEST = text("""
             CASE WHEN stored.expires_at <= :now THEN :expires_at ELSE stored.expires_at END
     RETURNING request_count, expires_at
 """)
+DELETE_WINDOW = (
+    delete(RateLimitWindow)
+    .where(RateLimitWindow.key == bindparam("key"))
+    .execution_options(dml_strategy="core_only")
+)
 
 
 @dataclass(frozen=True)
@@ -57,5 +62,4 @@ async def record_attempt(db: Transaction, limit: RateLimit, subject: object) -> 
 
 
 async def reset_rate_limit(db: Transaction, limit: RateLimit, subject: object) -> None:
-    key = compute_window_key(db, limit, subject)
-    await db.execute(delete(RateLimitWindow).where(RateLimitWindow.key == key))
+    await db.execute(DELETE_WINDOW, {"key": compute_window_key(db, limit, subject)})
