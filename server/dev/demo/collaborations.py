@@ -80,8 +80,9 @@ async def insert_roles(db: Transaction, collaboration: Collaboration, entry: Ent
 def add_memberships(
     db: Transaction, dataset: DemoDataset, collaboration: Collaboration, role: Role, entry: Entry
 ) -> None:
-    joined_at = collaboration.created_at + timedelta(days=1)
-    for key in entry.get("members", []):
+    for index, key in enumerate(entry.get("members", [])):
+        # Distinct times keep the team in one order.
+        joined_at = collaboration.created_at + timedelta(days=1, hours=role.position, minutes=index)
         seat = {
             "collaboration_id": collaboration.id,
             "role_id": role.id,
