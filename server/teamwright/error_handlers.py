@@ -1,9 +1,10 @@
-from fastapi import FastAPI, Request
+from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
 from teamwright.errors import ApiError, ErrorBody
+from teamwright.pages import is_page_request, render_invalid_link_page
 from teamwright.validation import convert_validation_errors
 
 UNREADABLE_REQUEST = ErrorBody(code="bad_request", message="That request couldn't be read.")
@@ -23,7 +24,9 @@ def add_error_handlers(app: FastAPI) -> None:
         return create_error_response(error)
 
     @app.exception_handler(RequestValidationError)
-    async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
+    async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
+        if is_page_request(request):
+            return render_invalid_link_page(request)
         # FastAPI prefixes each location with the request part: "body", "query" or "path".
         details = [{**detail, "loc": detail["loc"][1:]} for detail in error.errors()]
         return create_error_response(convert_validation_errors(details))

@@ -1,5 +1,5 @@
 {% extends "base.html" %}
-{% set root_path = ".." %}
+{% set root_path = root_path | default("..") %}
 {% block title %}{{ title }}{% endblock %}
 {% block content %}
 <section class="notice">

@@ -11,7 +11,13 @@ async def fetch_stylesheet(client, page_path):
 
 
 @pytest.mark.parametrize(
-    "path_template", ["/p/{member_id}", "/p/{unknown_id}", "/share/collaborations/{unknown_id}"]
+    "path_template",
+    [
+        "/p/{member_id}",
+        "/p/{unknown_id}",
+        "/share/collaborations/{unknown_id}",
+        "/share/collaborations/3f2a",
+    ],
 )
 async def test_stylesheet_link_resolves(client, create_member, path_template):
     path = path_template.format(member_id=(await create_member()).id, unknown_id=uuid4())
@@ -19,6 +25,13 @@ async def test_stylesheet_link_resolves(client, create_member, path_template):
     stylesheet = await fetch_stylesheet(client, path)
 
     assert stylesheet.headers["Content-Type"].startswith("text/css")
+
+
+@pytest.mark.parametrize("path", ["/p/3f2a", "/share/collaborations/3f2a"])
+async def test_truncated_link_gets_a_page_that_names_the_cause(client, path):
+    page = await client.get(path)
+
+    assert "This link is incomplete." in page.text
 
 
 async def test_every_font_of_the_stylesheet_is_served(client):
