@@ -70,7 +70,7 @@ RELATED_ROWS = select(
 )
 
 
-class Seat(BaseModel):
+class SeatRow(BaseModel):
     member_id: UUID
     role_id: UUID
     role_name: str
@@ -78,7 +78,7 @@ class Seat(BaseModel):
 
 
 class RelatedRows(BaseModel):
-    seats: list[Seat]
+    seats: list[SeatRow]
     roles: list[RoleSummary]
     milestones: list[WorkspaceMilestone]
     is_saved: bool
@@ -86,7 +86,9 @@ class RelatedRows(BaseModel):
     owner_completed_count: int
 
 
-def get_viewer_relation(viewer_id: UUID, owner_id: UUID, seats: Sequence[Seat]) -> ViewerRelation:
+def get_viewer_relation(
+    viewer_id: UUID, owner_id: UUID, seats: Sequence[SeatRow]
+) -> ViewerRelation:
     if viewer_id == owner_id:
         return ViewerRelation.OWNER
     is_member = any(seat.member_id == viewer_id for seat in seats)
@@ -94,11 +96,11 @@ def get_viewer_relation(viewer_id: UUID, owner_id: UUID, seats: Sequence[Seat]) 
 
 
 def build_team(
-    seats: Sequence[Seat], profiles: dict[UUID, MemberProfile], relation: ViewerRelation
+    seats: Sequence[SeatRow], profiles: dict[UUID, MemberProfile], relation: ViewerRelation
 ) -> list[Teammate]:
     """A visitor sees neither blocked members nor members who hide their collaborations."""
 
-    def is_visible(seat: Seat) -> bool:
+    def is_visible(seat: SeatRow) -> bool:
         is_shared = PrivacyField.COLLABORATIONS in profiles[seat.member_id].visible_fields
         return relation is not ViewerRelation.VISITOR or (is_shared and not seat.is_blocked)
 
@@ -117,6 +119,7 @@ async def load_related_rows(
         "viewer_id": viewer.id,
         "owner_id": collaboration.owner_id,
     }
+    # SQLAlchemy autoflushes only before a statement that it recognizes as an ORM query.
     await db.flush()
     row = (await db.execute(RELATED_ROWS, parameters)).one()
     return RelatedRows(**row._asdict())

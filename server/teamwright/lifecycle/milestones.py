@@ -4,9 +4,8 @@ from sqlalchemy import bindparam, select
 
 from teamwright.collaborations.models import Collaboration, Milestone
 from teamwright.context import Transaction
-from teamwright.errors import InvalidInputError
 from teamwright.lifecycle.inputs import CollaborationUpdate
-from teamwright.lifecycle.row_diff import diff_rows
+from teamwright.lifecycle.row_diff import check_row_limit, diff_rows
 from teamwright.workspace.milestones import MAX_MILESTONES, MILESTONE_ORDER
 
 MILESTONES_BY_COLLABORATION = (
@@ -29,12 +28,7 @@ async def merge_milestones(
     """Apply `changes.milestones`. A stored milestone keeps its `done` state."""
     milestones = {row.id: row for row in await list_milestones(db, collaboration.id)}
     diff = diff_rows(collaboration.id, milestones, changes.base_milestones, changes.milestones)
-    if diff.row_count > MAX_MILESTONES:
-        message = (
-            f"With those added since you opened this form, there would be {diff.row_count}"
-            f" milestones. The limit is {MAX_MILESTONES}."
-        )
-        raise InvalidInputError({"milestones": message})
+    check_row_limit(diff, "milestones", MAX_MILESTONES)
     for edit in diff.edits:
         milestone = milestones.get(edit.stored_id)
         milestone = milestone or Milestone(id=edit.stored_id, collaboration_id=collaboration.id)

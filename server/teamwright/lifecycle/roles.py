@@ -9,7 +9,7 @@ from teamwright.context import Transaction
 from teamwright.database import get_current_time
 from teamwright.errors import InvalidInputError
 from teamwright.lifecycle.inputs import CollaborationUpdate, RoleInput
-from teamwright.lifecycle.row_diff import RowEdit, diff_rows
+from teamwright.lifecycle.row_diff import RowEdit, check_row_limit, diff_rows
 from teamwright.tags.models import Tag
 from teamwright.tags.service import get_tags
 
@@ -56,12 +56,7 @@ async def merge_roles(
     roles = {role.id: role for role in rows}
     current_ids = [role.id for role in roles.values() if role.deleted_at is None]
     diff = diff_rows(collaboration.id, current_ids, changes.base_roles, changes.roles)
-    if diff.row_count > MAX_ROLES:
-        message = (
-            f"With those added since you opened this form, there would be {diff.row_count}"
-            f" roles. The limit is {MAX_ROLES}."
-        )
-        raise InvalidInputError({"roles": message})
+    check_row_limit(diff, "roles", MAX_ROLES)
     for edit in diff.edits:
         role = roles.get(edit.stored_id)
         role = role or Role(id=edit.stored_id, collaboration_id=collaboration.id, filled=0)

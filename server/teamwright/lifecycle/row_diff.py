@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from typing import Generic, TypeVar
 from uuid import UUID, uuid4, uuid5
 
+from teamwright.errors import InvalidInputError
 from teamwright.lifecycle.inputs import PlannedMilestone, RoleInput
 
 RowInput = TypeVar("RowInput", RoleInput, PlannedMilestone)
@@ -25,9 +26,15 @@ class RowDiff(Generic[RowInput]):
     # The stored rows that were added after the edit started. They are kept.
     concurrent_ids: list[UUID]
 
-    @property
-    def row_count(self) -> int:
-        return len(self.edits) + len(self.concurrent_ids)
+
+def check_row_limit(diff: RowDiff[RowInput], field_name: str, limit: int) -> None:
+    row_count = len(diff.edits) + len(diff.concurrent_ids)
+    if row_count > limit:
+        message = (
+            f"With those added since you opened this form, there would be {row_count}"
+            f" {field_name}. The limit is {limit}."
+        )
+        raise InvalidInputError({field_name: message})
 
 
 def find_changed_fields(row: RowInput, base_row: RowInput | None) -> set[str]:
