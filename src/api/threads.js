@@ -58,15 +58,19 @@ export function useThread(threadId) {
 
 /** `data` holds `Schemas['AnswerDetail']` items. The optional `pinnedId` names the first. */
 export function useAnswers(threadId, pinnedId) {
+  const queryClient = useQueryClient();
   return useInfiniteQuery({
     ...createListOptions(
       [...getAnswersKey(threadId), pinnedId],
       `/threads/${threadId}/answers`,
       { pinnedId },
     ),
-    // Pinning changes the key, and the same thread's answers stay on screen meanwhile.
-    placeholderData: data =>
-      data?.pages[0].items[0]?.threadId === threadId ? data : undefined,
+    // Pinning changes the key. The loaded answers stay on screen until the request succeeds.
+    initialData: () =>
+      queryClient
+        .getQueriesData({ queryKey: getAnswersKey(threadId) })
+        .at(-1)?.[1],
+    initialDataUpdatedAt: 0,
   });
 }
 

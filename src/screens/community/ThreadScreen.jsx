@@ -61,14 +61,18 @@ function ThreadContent({
   const isOwn = useCurrentMember().id === thread.author.id;
   const listRef = useRef();
   const postHeightRef = useRef(0);
+  const revealedIdRef = useRef();
 
   function storePostHeight({ nativeEvent }) {
     postHeightRef.current = nativeEvent.layout.height;
   }
 
-  function scrollToAnswers() {
-    const offset = postHeightRef.current - ANSWERS_HEADING_HEIGHT;
-    listRef.current.scrollToOffset({ offset });
+  function revealNewAnswer() {
+    if (revealedIdRef.current !== newAnswerId) {
+      revealedIdRef.current = newAnswerId;
+      const offset = postHeightRef.current - ANSWERS_HEADING_HEIGHT;
+      listRef.current.scrollToOffset({ offset });
+    }
   }
 
   return (
@@ -84,7 +88,7 @@ function ThreadContent({
         }
         renderItem={({ item }) => (
           <View
-            onLayout={item.id === newAnswerId ? scrollToAnswers : undefined}
+            onLayout={item.id === newAnswerId ? revealNewAnswer : undefined}
           >
             <AnswerCard answer={item} canAccept={isOwn && !thread.hidden} />
           </View>

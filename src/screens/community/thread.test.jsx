@@ -100,6 +100,19 @@ test('a posted answer joins the list and empties the input', async () => {
   expect(screen.getByLabelText('Write an answer')).toHaveDisplayValue('');
 });
 
+test('the loaded answers stay when the load after posting fails', async () => {
+  const { user, server } = await openThread({}, [buildAnswer()]);
+  await screen.findByText('Use vesting.');
+  server.failRoute('GET /threads/:id/answers', 500);
+  await user.paste(screen.getByLabelText('Write an answer'), 'Try a trial.');
+
+  await user.press(screen.getByLabelText('Post answer'));
+
+  await screen.findByText('Answer posted');
+  await screen.findByText(/^Couldn't refresh/);
+  expect(screen.getByText('Use vesting.')).toBeOnTheScreen();
+});
+
 test('a refused answer keeps its text', async () => {
   const { user, server } = await openThread();
   server.failRoute('POST /threads/:id/answers', 429, {
