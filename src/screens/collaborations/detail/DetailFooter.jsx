@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { useToast } from '../../../components/feedback/ToastProvider';
 import { ScreenFooter } from '../../../components/layout/Screen';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { joinFacts } from '../../../utils/facts';
 import { listMissingFields } from '../form/formValidation';
 import { isOwner, isVisitor } from '../permissions';
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { usePublish } from '../usePublish';
 
 function DraftButton({ collaboration }) {
@@ -42,7 +42,7 @@ function TeamButtons({ collaboration }) {
   const { id: collaborationId, pendingApplicationCount } = collaboration;
   const hasApplicants = pendingApplicationCount > 0;
   // With the full label, the owner's two buttons would need two lines.
-  const hasShortLabel = useIsNarrowWindow() && isOwner(collaboration);
+  const hasShortLabel = useIsNarrow() && isOwner(collaboration);
 
   function openScreen(name) {
     const previousRoute = navigation.getState().routes.at(-2);

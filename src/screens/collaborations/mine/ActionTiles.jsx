@@ -4,12 +4,12 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '../../../components/display/Icon';
 import { Text } from '../../../components/display/Text';
 import { MAX_COMPACT_FONT_SCALE } from '../../../constants/tokens';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { joinFacts } from '../../../utils/facts';
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 function ActionTile({ screen, icon, label, className }) {
   const navigation = useNavigation();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useIsNarrow();
   return (
     <Pressable
       role="button"
