@@ -2,9 +2,13 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 
-/** `role` is 'button', or 'checkbox' or 'radio' to announce `isSelected`. */
+/**
+ * `role` is 'button', or 'checkbox' or 'radio' to announce `isSelected`.
+ * `suffix` stays visible when `label` is truncated.
+ */
 export function Chip({
   label,
+  suffix,
   icon,
   trailingIcon,
   isSelected = false,
@@ -15,6 +19,7 @@ export function Chip({
   return (
     <Pressable
       role={role}
+      aria-label={suffix ? `${label} ${suffix}` : undefined}
       aria-checked={role === 'button' ? undefined : isSelected}
       className="max-w-full py-1 active:opacity-60"
       {...props}
@@ -35,6 +40,11 @@ export function Chip({
         >
           {label}
         </Text>
+        {Boolean(suffix) && (
+          <Text variant="control" color={color}>
+            {suffix}
+          </Text>
+        )}
         {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
       </View>
     </Pressable>

@@ -46,8 +46,9 @@ function RolePicker({ collaboration, roleId }) {
             <View key={role.id} className="max-w-[280px]">
               <Chip
                 role="radio"
-                label={
-                  role.pendingCount ? t('applicants.roleChip', role) : role.name
+                label={role.name}
+                suffix={
+                  role.pendingCount > 0 && t('applicants.roleChipSuffix', role)
                 }
                 isSelected={role === selectedRole}
                 onPress={() => setSelectedId(role.id)}
