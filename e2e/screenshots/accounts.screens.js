@@ -93,7 +93,7 @@ test('legal pages', async ({ openApp }) => {
   const member = await createMember();
   for (const name of ['terms', 'privacy', 'guidelines', 'credits', 'unknown']) {
     const page = await openApp(member, `/legal/${name}`);
-    await page.getByRole('button', { name: 'Back' }).waitFor();
+    await page.getByRole('button', { name: 'Back', exact: true }).waitFor();
     await captureScreen(page, `legal-${name}`);
   }
 });
