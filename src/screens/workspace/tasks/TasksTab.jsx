@@ -6,6 +6,7 @@ import { useTeam } from '../../../api/workspace';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Composer } from '../../../components/forms/Composer';
 import { LIMITS } from '../../../constants/api';
+import { useKeyboardHeight } from '../../../hooks/useKeyboardHeight';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useQueuedItems } from '../../../hooks/useQueuedItems';
 import { isTaskItem } from '../../../store/offlineQueue';
@@ -52,6 +53,7 @@ export function TasksTab() {
   const team = useTeam(collaborationId).data;
   const queuedItems = useQueuedItems(isTaskItem, collaborationId);
   const refreshProps = usePullToRefresh(query.refetch);
+  const keyboardHeight = useKeyboardHeight();
   const { createTask } = useTaskActions();
   const [filter, setFilter] = useState('everyone');
   const [collapsedStates, setCollapsedStates] = useState(
@@ -148,6 +150,8 @@ export function TasksTab() {
           onClearFilter={() => setFilter('everyone')}
         />
       }
+      // The keyboard covers the list without resizing it.
+      ListFooterComponent={<View style={{ height: keyboardHeight }} />}
       refreshControl={<RefreshControl {...refreshProps} />}
       initialNumToRender={16}
       stickySectionHeadersEnabled={false}
