@@ -9,6 +9,7 @@ const VARIANTS = {
   danger: { mode: 'contained', background: 'error', text: 'onPrimary' },
   secondary: { mode: 'outlined', text: 'text' },
   link: { mode: 'text', text: 'primary' },
+  dangerLink: { mode: 'text', text: 'error' },
 };
 
 function renderSpinner({ color }) {
@@ -33,7 +34,7 @@ export function Button({
 }) {
   const { colors } = useTheme();
   const { mode, background, text } = VARIANTS[variant];
-  const isLink = variant === 'link';
+  const isLink = mode === 'text';
   return (
     <PaperButton
       mode={mode}

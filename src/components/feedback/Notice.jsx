@@ -23,7 +23,10 @@ export function Notice({
       <Icon name={icon} size={18} color={color} />
       <Text variant="caption" className="flex-1">
         {Boolean(title) && (
-          <Text variant="label" color={color}>{`${title} `}</Text>
+          <Text
+            variant="label"
+            color={tone === 'neutral' ? 'text' : color}
+          >{`${title} `}</Text>
         )}
         {message}
       </Text>
@@ -49,7 +52,11 @@ export function Banner({ tone = 'warning', icon, message, action }) {
       <Text variant="label" color={color} className="flex-1 py-2">
         {message}
       </Text>
-      {action && <Button variant="link" {...action} />}
+      {action && (
+        <View className="-mr-2">
+          <Button variant="link" {...action} />
+        </View>
+      )}
     </View>
   );
 }

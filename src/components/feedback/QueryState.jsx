@@ -11,20 +11,7 @@ export function hasUsableData({ data, error }) {
   return data !== undefined && !error?.isUnavailable;
 }
 
-export function NotFoundState({ message, action }) {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      icon="map-marker-question-outline"
-      tone="neutral"
-      title={t('states.notFoundTitle')}
-      message={message}
-      action={action}
-    />
-  );
-}
-
-function UnavailableState({ message }) {
+export function NotFoundState({ message }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = navigation.canGoBack() && {
@@ -32,7 +19,15 @@ function UnavailableState({ message }) {
     variant: 'secondary',
     onPress: () => navigation.goBack(),
   };
-  return <NotFoundState message={message} action={goBack} />;
+  return (
+    <EmptyState
+      icon="map-marker-question-outline"
+      tone="neutral"
+      title={t('states.notFoundTitle')}
+      message={message}
+      action={goBack}
+    />
+  );
 }
 
 /** What to show in place of a query's data: loading, offline, not found or error. */
@@ -56,7 +51,7 @@ export function QueryFallback({ query, skeleton = <Skeleton /> }) {
     );
   }
   if (query.error?.isUnavailable) {
-    return <UnavailableState message={query.error.message} />;
+    return <NotFoundState message={query.error.message} />;
   }
   if (query.error) {
     return (

@@ -49,7 +49,7 @@ export function AvatarEditor() {
         />
         {member.avatarUrl && (
           <Button
-            variant="link"
+            variant="dangerLink"
             label={t('photo.remove')}
             isBusy={setAvatar.isPending && isRemoving}
             onPress={() => change.mutate(removePhoto)}

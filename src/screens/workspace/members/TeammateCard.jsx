@@ -39,7 +39,7 @@ export function TeammateCard({ teammate, onEdit }) {
           <View className="-mr-2.5 flex-row items-center">
             {isOwner && !isSelf && (
               <Button
-                variant="link"
+                variant="dangerLink"
                 label={t('members.remove')}
                 accessibilityLabel={t('members.removeMember', { name })}
                 isBusy={pendingAction === 'removeMember'}

@@ -48,7 +48,7 @@ export function MilestoneSheet({ milestone, onClose }) {
       action={
         id && (
           <Button
-            variant="link"
+            variant="dangerLink"
             label={t('actions.delete')}
             isBusy={deleteMilestone.isPending}
             onPress={confirmDeletion}

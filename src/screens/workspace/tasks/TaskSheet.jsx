@@ -81,7 +81,7 @@ export function TaskSheet({ task, team = [], onClose }) {
       title={t('tasks.edit')}
       action={
         <Button
-          variant="link"
+          variant="dangerLink"
           label={t('actions.delete')}
           onPress={confirmDeletion}
         />

@@ -41,7 +41,7 @@ export function UnsentCard({
           onPress={() => copyText(text)}
         />
         <Button
-          variant="link"
+          variant="dangerLink"
           label={t('actions.discard')}
           onPress={() => confirmDiscard(onDiscard)}
         />
