@@ -7,7 +7,9 @@ const { LONGEST_PROFILE } = require('./longestProfile');
 const { captureQueryStates } = require('./queryStates');
 
 test('finding and staffing', async ({ openApp }) => {
-  const { owner, apiPath } = await startTeam();
+  const { owner, apiPath } = await startTeam({
+    roles: [{ name: 'Product designer', skills: ['Figma'], seats: 2 }],
+  });
   const { id, roles } = await owner.api.get(apiPath);
   const suggestionsPath = `/roles/${roles[0].id}/suggested-members`;
   const page = await openApp(owner);
