@@ -17,6 +17,7 @@ test('finding and staffing', async ({ openApp }) => {
   for (const [name, link, requestPath] of [
     ['discover-recommendations', '/recommendations', '/recommendations'],
     ['form-edit', `/collaboration-form/${id}`, apiPath],
+    ['applications-roles', `${apiPath}/applicants`, `${apiPath}/staffing`],
     ['applications-to-review', '/to-review', '/members/me/applicants'],
     [
       'applications-decisions',
