@@ -41,7 +41,7 @@ export function Chip({
           {label}
         </Text>
         {Boolean(suffix) && (
-          <Text variant="control" color={color}>
+          <Text variant="control" color={color} className="-ml-0.5 shrink-0">
             {suffix}
           </Text>
         )}

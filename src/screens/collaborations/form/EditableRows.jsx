@@ -80,7 +80,7 @@ export function EditableRows({
               removeButton={
                 <View className="-ml-2 self-start">
                   <Button
-                    variant="link"
+                    variant="dangerLink"
                     label={t(`form.${name}.remove`)}
                     onPress={() => removeRow(row)}
                   />
