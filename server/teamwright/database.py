@@ -13,6 +13,13 @@ from teamwright.config import DatabaseSettings
 
 # The routes run about 300 distinct statements. By default a connection keeps 100 prepared.
 STATEMENT_CACHE_SIZE = 1000
+SERVER_SETTINGS = {
+    # JIT compilation takes longer than the ranking query that triggers it.
+    "jit": "off",
+    # At the default of 0.1, late pages and recommendations stay on one core and take twice as long.
+    "parallel_tuple_cost": "0.001",
+    "timezone": "UTC",
+}
 
 
 def get_current_time() -> datetime:
@@ -80,7 +87,6 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         query_cache_size=STATEMENT_CACHE_SIZE,
         connect_args={
             "prepared_statement_cache_size": STATEMENT_CACHE_SIZE,
-            # JIT compilation takes longer than the ranking query that triggers it.
-            "server_settings": {"jit": "off", "timezone": "UTC"},
+            "server_settings": SERVER_SETTINGS,
         },
     )
