@@ -93,7 +93,7 @@ test('To review and Activity', async ({ openApp }) => {
   await captureOnceVisible(activityPage, 'last synced', 'activity-offline');
 });
 
-test('empty, loading, failed and unavailable', async ({ openApp }) => {
+test('empty and unavailable', async ({ openApp }) => {
   const member = await createMember();
   const { id } = await publishCollaboration(member);
   const applicantsPath = `/collaborations/${id}/applicants`;
