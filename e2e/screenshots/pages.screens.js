@@ -36,4 +36,6 @@ test('shared profile page', async ({ page }) => {
 test('shared collaboration page', async ({ page }) => {
   const path = `/share/collaborations/${randomUUID()}`;
   await capturePage(page, path, 'page-collaboration');
+
+  await capturePage(page, path.slice(0, -4), 'page-incomplete-link');
 });

@@ -45,6 +45,12 @@ test('own profile', async ({ openApp }) => {
 
   await pressButton(page, 'Edit profile');
   await captureScreen(page, 'profile-edit');
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Add a photo');
+  await (await fileChooser).setFiles('docs/images/screens.png');
+  await page.getByRole('button', { name: 'Remove photo' }).waitFor();
+  await captureScreen(page, 'profile-edit-photo');
 });
 
 test("another member's profile and its states", async ({ openApp }) => {
