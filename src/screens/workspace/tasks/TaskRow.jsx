@@ -121,9 +121,10 @@ export const TaskRow = memo(function TaskRow({ task, isReadOnly, onPress }) {
 });
 
 /** One slice of a card of rows, for a virtualized list. */
-export function TaskRowFrame({ isFirst, isLast, onLayout, children }) {
+export function TaskRowFrame({ ref, isFirst, isLast, onLayout, children }) {
   return (
     <View
+      ref={ref}
       onLayout={onLayout}
       className={`border-x border-border bg-surface pl-1.5 pr-4 ${
         isFirst ? 'rounded-t-card border-t' : ''

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, SectionList, View } from 'react-native';
 import { useTaskActions, useTasks } from '../../../api/tasks';
@@ -10,7 +10,6 @@ import { useKeyboardHeight } from '../../../hooks/useKeyboardHeight';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useQueuedItems } from '../../../hooks/useQueuedItems';
 import { isTaskItem } from '../../../store/offlineQueue';
-import { toggleItem } from '../../../utils/arrays';
 import { TabLayout, tabStyles } from '../TabLayout';
 import { getDraftName } from '../unsent/UnsentDraft';
 import { FailedItems } from '../unsent/UnsentItems';
@@ -19,9 +18,12 @@ import { applyQueuedItems, groupTasks, TASK_FILTERS } from './taskList';
 import { TaskGroupHeader, TaskListHeader } from './TaskListHeader';
 import { TaskRow, TaskRowFrame } from './TaskRow';
 import { TaskSheet } from './TaskSheet';
+import { useScrollToNewTask } from './useScrollToNewTask';
 
-// The fraction of the list's height that stays above the To do group. The keyboard covers the lower half.
-const NEW_TASK_VIEW_POSITION = 0.2;
+// SectionList renders its initial cells at every scroll position.
+const INITIAL_CELL_COUNT = 16;
+// A new task must be one of them, after Doing's header, rows and footer and To do's header.
+const MAX_ROWS_ABOVE_NEW_TASK = INITIAL_CELL_COUNT - 4;
 
 function EmptyTasks({ hasTasks, filter, onClearFilter }) {
   const { t } = useTranslation('workspace');
@@ -56,12 +58,13 @@ export function TasksTab() {
   const keyboardHeight = useKeyboardHeight();
   const { createTask } = useTaskActions();
   const [filter, setFilter] = useState('everyone');
-  const [collapsedStates, setCollapsedStates] = useState(
-    isReadOnly ? [] : ['done'],
-  );
+  const [collapsedByState, setCollapsedByState] = useState({
+    doing: false,
+    todo: false,
+    done: !isReadOnly,
+  });
   const [editedTask, setEditedTask] = useState(null);
-  const listRef = useRef();
-  const hasNewTaskRef = useRef(false);
+  const { listRef, newestRowProps, requestScroll } = useScrollToNewTask();
   const draftName = getDraftName('task', collaborationId);
 
   const tasks = useMemo(
@@ -70,51 +73,44 @@ export function TasksTab() {
   );
   const sections = groupTasks(
     tasks.filter(task => TASK_FILTERS[filter](task, memberId)),
-    collapsedStates,
+    collapsedByState,
   );
 
-  /** Neither the filter nor a collapsed group may hide the new task. */
+  /** Neither the filter, a collapsed To do group nor a long Doing group may hide the new task. */
   function addTask(title) {
     const isMine = filter === 'mine';
+    const nextFilter = isMine ? 'mine' : 'everyone';
+    const doingTasks = tasks.filter(
+      task =>
+        task.state === 'doing' && TASK_FILTERS[nextFilter](task, memberId),
+    );
     createTask(collaborationId, {
       title,
       assigneeId: isMine ? memberId : null,
     });
-    setFilter(isMine ? 'mine' : 'everyone');
-    setCollapsedStates(collapsedStates.filter(state => state !== 'todo'));
-    hasNewTaskRef.current = true;
-  }
-
-  /** A new task heads the To do group, whose position is known only after layout. */
-  function scrollToNewTask() {
-    const sectionIndex = sections.findIndex(({ key }) => key === 'todo');
-    if (hasNewTaskRef.current && sectionIndex >= 0) {
-      hasNewTaskRef.current = false;
-      listRef.current.scrollToLocation({
-        sectionIndex,
-        itemIndex: 0,
-        viewPosition: NEW_TASK_VIEW_POSITION,
-      });
-    }
-  }
-
-  function scrollToEstimatedOffset({ index, averageItemLength }) {
-    listRef.current
-      .getScrollResponder()
-      .scrollTo({ y: index * averageItemLength });
+    setFilter(nextFilter);
+    setCollapsedByState({
+      ...collapsedByState,
+      todo: false,
+      doing:
+        collapsedByState.doing || doingTasks.length > MAX_ROWS_ABOVE_NEW_TASK,
+    });
+    requestScroll();
   }
 
   const renderList = () => (
     <SectionList
       ref={listRef}
       sections={sections}
-      onScrollToIndexFailed={scrollToEstimatedOffset}
       keyExtractor={task => task.clientId}
       renderSectionHeader={({ section }) => (
         <TaskGroupHeader
           section={section}
           onPress={() =>
-            setCollapsedStates(toggleItem(collapsedStates, section.key))
+            setCollapsedByState({
+              ...collapsedByState,
+              [section.key]: !section.isCollapsed,
+            })
           }
         />
       )}
@@ -122,7 +118,7 @@ export function TasksTab() {
         <TaskRowFrame
           isFirst={index === 0}
           isLast={index === section.taskCount - 1}
-          onLayout={scrollToNewTask}
+          {...(section.key === 'todo' && index === 0 && newestRowProps)}
         >
           <TaskRow
             task={item}
@@ -153,7 +149,7 @@ export function TasksTab() {
       // The keyboard covers the list without resizing it.
       ListFooterComponent={<View style={{ height: keyboardHeight }} />}
       refreshControl={<RefreshControl {...refreshProps} />}
-      initialNumToRender={16}
+      initialNumToRender={INITIAL_CELL_COUNT}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

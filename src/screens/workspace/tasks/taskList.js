@@ -47,10 +47,10 @@ export const TASK_FILTERS = {
 };
 
 /** Returns SectionList sections. The newest task of each is first. */
-export function groupTasks(tasks, collapsedStates) {
+export function groupTasks(tasks, collapsedByState) {
   return STATE_ORDER.map(state => {
     const stateTasks = tasks.filter(task => task.state === state).reverse();
-    const isCollapsed = collapsedStates.includes(state);
+    const isCollapsed = collapsedByState[state];
     return {
       key: state,
       taskCount: stateTasks.length,

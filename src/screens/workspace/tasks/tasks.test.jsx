@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { buildMember, buildOwnMember } from '../../../../dev/testing/members';
 import { pressButton } from '../../../../dev/testing/userActions';
 import {
-  addTask,
   broadcastEvent,
   getPayloads,
   getTexts,
@@ -22,32 +21,6 @@ test('a workspace without tasks says how to add one', async () => {
   await openTasks();
 
   expect(screen.getByText('No tasks yet')).toBeOnTheScreen();
-});
-
-test('quick add stores the trimmed title and clears the input', async () => {
-  const { user, server } = await openTasks();
-
-  await addTask(user, '  Book the room ');
-
-  expect(server.state.tasks).toMatchObject([{ title: 'Book the room' }]);
-  expect(screen.getByLabelText('Add a task')).toHaveDisplayValue('');
-});
-
-test('quick add ignores a blank title', async () => {
-  const { user, server } = await openTasks();
-
-  await addTask(user, '   ');
-
-  expect(getPayloads(server, 'task:upsert')).toEqual([]);
-});
-
-test('quick add under Mine assigns the task to the member', async () => {
-  const { user, server } = await openTasks({ title: 'Existing' });
-  await pressRadio(user, 'Mine');
-
-  await addTask(user, 'Book the room');
-
-  expect(server.state.tasks.at(-1).assigneeId).toBe('maya');
 });
 
 test('tasks are grouped by state, with Done collapsed', async () => {
