@@ -53,6 +53,7 @@ export function buildDetail(overrides) {
       remote: true,
     },
     pendingApplicationCount: null,
+    lastSaveId: null,
     ...overrides,
   };
 }

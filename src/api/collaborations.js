@@ -30,6 +30,11 @@ export function useCollaboration(id) {
   });
 }
 
+/** Resolves to the current `Schemas['CollaborationDetail']`, bypassing the cache. */
+export function fetchCollaboration(id) {
+  return client.get(getCollaborationPath(id));
+}
+
 /** `relation` is 'owned' or 'joined'. `data` is an array of `Schemas['MyCollaboration']`. */
 export function useMyCollaborations(relation) {
   return useInfiniteQuery({

@@ -69,6 +69,8 @@ class Collaboration(Base):
     ended_at: Mapped[datetime | None]
     # Set when a report is upheld. Only the team can then see the collaboration.
     hidden: Mapped[bool] = mapped_column(default=False)
+    # The `client_id` of the create request, or the `save_id` of the latest update.
+    last_save_id: Mapped[UUID | None]
 
 
 class Role(Base):

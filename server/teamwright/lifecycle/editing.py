@@ -12,7 +12,11 @@ from teamwright.collaborations.roles import list_roles
 from teamwright.context import Transaction
 from teamwright.database import get_current_time
 from teamwright.errors import ConflictError, InvalidInputError
-from teamwright.lifecycle.inputs import CollaborationCreate, CollaborationUpdate
+from teamwright.lifecycle.inputs import (
+    CollaborationChanges,
+    CollaborationCreate,
+    CollaborationUpdate,
+)
 from teamwright.lifecycle.milestones import merge_milestones
 from teamwright.lifecycle.publishing import check_publishable
 from teamwright.lifecycle.roles import merge_roles
@@ -29,7 +33,7 @@ def check_date_order(collaboration: Collaboration) -> None:
 
 
 async def apply_changes(
-    db: Transaction, collaboration: Collaboration, changes: CollaborationUpdate
+    db: Transaction, collaboration: Collaboration, changes: CollaborationChanges
 ) -> None:
     changed_fields = changes.model_fields_set
     # New tags are inserted in one statement: separate inserts could deadlock with another edit.
@@ -61,13 +65,24 @@ async def create_draft(
     collaboration_id = uuid5(owner_id, str(fields.client_id)) if fields.client_id else uuid4()
     await db.execute(
         insert(Collaboration)
-        .values(id=collaboration_id, owner_id=owner_id, title=fields.title)
+        .values(
+            id=collaboration_id,
+            owner_id=owner_id,
+            title=fields.title,
+            last_save_id=fields.client_id,
+        )
         .on_conflict_do_nothing()
     )
     collaboration = await load_collaboration(db, collaboration_id, lock=True)
     if collaboration.status is not CollaborationStatus.DRAFT:
         message = "You already published this. You'll find it in My collaborations."
         raise ConflictError("already_published", message)
+    if collaboration.last_save_id != fields.client_id:
+        message = (
+            "You already saved this and edited it since. You'll find it in My collaborations."
+            " Save again to make a second one."
+        )
+        raise ConflictError("already_edited", message)
     await apply_changes(db, collaboration, fields)
     return collaboration
 
@@ -75,6 +90,7 @@ async def create_draft(
 async def update_collaboration(
     db: Transaction, collaboration: Collaboration, changes: CollaborationUpdate
 ) -> None:
+    collaboration.last_save_id = changes.save_id
     if collaboration.status is CollaborationStatus.DRAFT:
         await apply_changes(db, collaboration, changes)
         return

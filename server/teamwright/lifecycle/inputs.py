@@ -36,7 +36,7 @@ RoleList = Annotated[list[RoleInput], Field(max_length=MAX_ROLES)]
 MilestoneList = Annotated[list[PlannedMilestone], Field(max_length=MAX_MILESTONES)]
 
 
-class CollaborationUpdate(Schema):
+class CollaborationChanges(Schema):
     """An absent field keeps its value."""
 
     title: Title = make_omittable()
@@ -61,8 +61,18 @@ class CollaborationUpdate(Schema):
     )
 
 
-class CollaborationCreate(CollaborationUpdate):
+class CollaborationUpdate(CollaborationChanges):
+    save_id: UUID | None = Field(
+        None,
+        description="Returned as `lastSaveId` until the next update. It shows whether a request"
+        " without a response was applied.",
+    )
+
+
+class CollaborationCreate(CollaborationChanges):
     title: Title
     client_id: UUID | None = Field(
-        None, description="A request that repeats this value updates the same draft."
+        None,
+        description="A request that repeats this value updates the same draft, unless that draft"
+        " has since been updated or published.",
     )

@@ -4,7 +4,7 @@ from sqlalchemy import bindparam, select
 
 from teamwright.collaborations.models import Collaboration, Milestone
 from teamwright.context import Transaction
-from teamwright.lifecycle.inputs import CollaborationUpdate
+from teamwright.lifecycle.inputs import CollaborationChanges
 from teamwright.lifecycle.row_diff import check_row_limit, diff_rows
 from teamwright.workspace.milestones import MAX_MILESTONES, MILESTONE_ORDER
 
@@ -23,7 +23,7 @@ async def list_milestones(db: Transaction, collaboration_id: UUID) -> list[Miles
 
 
 async def merge_milestones(
-    db: Transaction, collaboration: Collaboration, changes: CollaborationUpdate
+    db: Transaction, collaboration: Collaboration, changes: CollaborationChanges
 ) -> None:
     """Apply `changes.milestones`. A stored milestone keeps its `done` state."""
     milestones = {row.id: row for row in await list_milestones(db, collaboration.id)}

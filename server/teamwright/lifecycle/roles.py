@@ -8,7 +8,7 @@ from teamwright.collaborations.models import Collaboration, CollaborationStatus,
 from teamwright.context import Transaction
 from teamwright.database import get_current_time
 from teamwright.errors import InvalidInputError
-from teamwright.lifecycle.inputs import CollaborationUpdate, RoleInput
+from teamwright.lifecycle.inputs import CollaborationChanges, RoleInput
 from teamwright.lifecycle.row_diff import RowEdit, check_row_limit, diff_rows
 from teamwright.tags.models import Tag
 from teamwright.tags.service import get_tags
@@ -48,7 +48,7 @@ async def delete_role(db: Transaction, collaboration: Collaboration, role: Role)
 async def merge_roles(
     db: Transaction,
     collaboration: Collaboration,
-    changes: CollaborationUpdate,
+    changes: CollaborationChanges,
     tags_by_key: Mapping[str, Tag],
 ) -> None:
     """Apply `changes.roles`. Roles that were added concurrently follow them in the order."""

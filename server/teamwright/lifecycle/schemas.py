@@ -66,5 +66,6 @@ class CollaborationDetail(CollaborationFields):
     is_saved: bool
     share_url: str
     match_reasons: MatchReasons
-    # Null unless the viewer is the owner.
+    # Both are null unless the viewer is the owner.
     pending_application_count: int | None
+    last_save_id: UUID | None

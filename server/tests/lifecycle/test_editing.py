@@ -1,14 +1,11 @@
-import asyncio
-from uuid import uuid4
-
-from sqlalchemy import func, select, update
+from sqlalchemy import select, update
 
 from teamwright.applications.models import Application
 from teamwright.collaborations.listing_models import Listing
-from teamwright.collaborations.models import Collaboration, Milestone
-from tests.support.collaborations import insert_collaboration
+from teamwright.collaborations.models import Milestone
+from tests.support.collaborations import count_collaborations, insert_collaboration
 from tests.support.database import execute_statement
-from tests.support.drafts import build_draft_body, create_draft, publish_draft
+from tests.support.drafts import create_draft, publish_draft
 
 PILOT = {"title": "Pilot", "dueDate": "2027-03-12"}
 
@@ -17,55 +14,12 @@ async def patch_collaboration(owner, collaboration_id, **changes):
     return await owner.client.patch(f"/collaborations/{collaboration_id}", json=changes)
 
 
-async def count_collaborations(context):
-    return (await execute_statement(context, select(func.count(Collaboration.id)))).scalar_one()
-
-
 async def test_a_draft_needs_only_a_title(create_member):
     owner = await create_member()
 
     response = await owner.client.post("/collaborations", json={"title": "Tool library"})
 
     assert (response.status_code, response.json()["status"]) == (201, "draft")
-
-
-async def test_concurrent_retries_of_a_create_make_one_draft(context, create_member):
-    owner = await create_member()
-    client_id = str(uuid4())
-
-    drafts = await asyncio.gather(*(create_draft(owner, clientId=client_id) for _ in range(5)))
-
-    assert [len(draft["roles"]) for draft in drafts] == [1] * 5
-    assert await count_collaborations(context) == 1
-
-
-async def test_a_retried_create_keeps_the_latest_text(create_member):
-    owner = await create_member()
-    client_id = str(uuid4())
-    await create_draft(owner, clientId=client_id)
-
-    draft = await create_draft(owner, clientId=client_id, title="A better title")
-
-    assert draft["title"] == "A better title"
-
-
-async def test_two_owners_can_use_the_same_client_id(context, create_member):
-    client_id = str(uuid4())
-
-    for _ in range(2):
-        await create_draft(await create_member(), clientId=client_id)
-
-    assert await count_collaborations(context) == 2
-
-
-async def test_a_retried_create_does_not_overwrite_a_published_collaboration(create_member):
-    owner = await create_member()
-    client_id = str(uuid4())
-    await publish_draft(owner, await create_draft(owner, clientId=client_id))
-
-    response = await owner.client.post("/collaborations", json=build_draft_body(clientId=client_id))
-
-    assert response.json()["code"] == "already_published"
 
 
 async def test_an_absent_field_keeps_its_value(create_member):

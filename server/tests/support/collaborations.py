@@ -4,6 +4,8 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
+from sqlalchemy import func, select
+
 from teamwright.cities.service import resolve_city
 from teamwright.collaborations.listings import refresh_listing
 from teamwright.collaborations.models import (
@@ -17,6 +19,7 @@ from teamwright.collaborations.models import (
 from teamwright.context import open_transaction
 from teamwright.database import get_current_time
 from teamwright.tags.service import resolve_tags
+from tests.support.database import execute_statement
 
 
 @dataclass
@@ -73,3 +76,7 @@ async def insert_collaboration(
         ]
         await refresh_listing(db, collaboration)
     return InsertedCollaboration(collaboration.id, role_ids)
+
+
+async def count_collaborations(context):
+    return (await execute_statement(context, select(func.count(Collaboration.id)))).scalar_one()

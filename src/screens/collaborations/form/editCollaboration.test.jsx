@@ -12,6 +12,7 @@ import { closeApp, renderApp } from '../../../../dev/testing/renderApp';
 import { pressButton } from '../../../../dev/testing/userActions';
 
 const UPDATE_ROUTE = 'PATCH /collaborations/clinics';
+const saveId = expect.any(String);
 const PILOT = { id: 'pilot', title: 'Pilot', dueDate: '2027-03-01' };
 const LAUNCH = { id: 'launch', title: 'Launch', dueDate: '2027-04-01' };
 
@@ -38,7 +39,7 @@ test('an edit sends only the changed fields', async () => {
   await pressButton(user, 'Save');
 
   expect(listBodies(server, UPDATE_ROUTE)).toEqual([
-    { title: 'A better title' },
+    { saveId, title: 'A better title' },
   ]);
 });
 
@@ -112,7 +113,7 @@ describe('the base of an edited list', () => {
     await pressButton(user, 'Save');
 
     expect(listBodies(server, UPDATE_ROUTE)).toEqual([
-      { milestones: [FIRST_PILOT], baseMilestones: [PILOT] },
+      { saveId, milestones: [FIRST_PILOT], baseMilestones: [PILOT] },
     ]);
   });
 
@@ -122,7 +123,7 @@ describe('the base of an edited list', () => {
     await pressButton(user, 'Save');
 
     expect(listBodies(server, UPDATE_ROUTE)).toEqual([
-      { milestones: [FIRST_PILOT], baseMilestones: [PILOT] },
+      { saveId, milestones: [FIRST_PILOT], baseMilestones: [PILOT] },
     ]);
   });
 
@@ -188,7 +189,7 @@ describe('input as people type it', () => {
 
     await pressButton(user, 'Save');
 
-    expect(listBodies(server, UPDATE_ROUTE)).toEqual([{ title }]);
+    expect(listBodies(server, UPDATE_ROUTE)).toEqual([{ saveId, title }]);
   });
 
   test('a start date after the end date is refused', async () => {

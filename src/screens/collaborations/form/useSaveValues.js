@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSaveCollaboration } from '../../../api/collaborations';
+import {
+  fetchCollaboration,
+  useSaveCollaboration,
+} from '../../../api/collaborations';
 import { useCurrentMember } from '../../../api/currentMember';
 import { useToast } from '../../../components/feedback/ToastProvider';
 import { LIMITS } from '../../../constants/api';
@@ -15,19 +18,29 @@ import {
 import { useUnsavedWork } from './useUnsavedWork';
 
 const MAX_TOPICS = LIMITS.CollaborationCreate.topics.maxItems;
+const REPEATED_CREATE_CODES = ['already_published', 'already_edited'];
 
-/** An update omits unchanged fields, so it cannot undo a concurrent change to them. */
-function buildRequest(values, saved) {
-  if (!saved.id) {
-    return { clientId: saved.clientId, ...convertToRequestBody(values) };
+/** Returns `saved` without its `unconfirmedSave`, and with that save's changes if the server applied them. */
+async function resolveUnconfirmedSave({ unconfirmedSave, ...saved }) {
+  if (!unconfirmedSave) {
+    return saved;
   }
-  const { changes, base } = describeEdit(values, saved);
-  return { id: saved.id, ...convertToRequestBody(changes, base) };
+  const { saveId, changes } = unconfirmedSave;
+  const { lastSaveId } = await fetchCollaboration(saved.id);
+  if (lastSaveId !== saveId) {
+    return saved;
+  }
+  return {
+    ...saved,
+    values: { ...saved.values, ...changes },
+    restoredBase: saved.restoredBase && { ...saved.restoredBase, ...changes },
+  };
 }
 
 /**
  * `saved` is the `{id, clientId, values}` that the server holds (no `id` before the first save),
  * with the `restoredBase` of `unsavedWork` until that work is saved or discarded.
+ * Its `unconfirmedSave` is the `{saveId, changes}` of an update that has no successful response.
  * `saveValues(values, {shouldPublish})` opens Detail on success.
  */
 export function useSaveValues(collaboration, unsavedWork) {
@@ -41,17 +54,21 @@ export function useSaveValues(collaboration, unsavedWork) {
     id: collaboration?.id,
     clientId: unsavedWork?.clientId ?? createUuid(),
     restoredBase: unsavedWork?.base,
+    unconfirmedSave: unsavedWork?.unconfirmedSave,
     values: convertToFormValues(
       collaboration ?? { topics: interests.slice(0, MAX_TOPICS) },
     ),
   }));
   const { saveDraft: storeWork } = useUnsavedWork(saved.id);
 
-  async function sendValues(values) {
+  async function sendCreate(values) {
     try {
-      return await saveCollaboration.mutateAsync(buildRequest(values, saved));
+      return await saveCollaboration.mutateAsync({
+        clientId: saved.clientId,
+        ...convertToRequestBody(values),
+      });
     } catch (error) {
-      if (error.code === 'already_published') {
+      if (REPEATED_CREATE_CODES.includes(error.code)) {
         // The member has been told, so another attempt means another collaboration.
         setSaved({ ...saved, clientId: createUuid() });
       }
@@ -59,7 +76,21 @@ export function useSaveValues(collaboration, unsavedWork) {
     }
   }
 
+  /** Omits unchanged fields, so it cannot undo a concurrent change to them. */
+  async function sendUpdate(values) {
+    const confirmed = await resolveUnconfirmedSave(saved);
+    const { changes, base } = describeEdit(values, confirmed);
+    const saveId = createUuid();
+    setSaved({ ...confirmed, unconfirmedSave: { saveId, changes } });
+    return saveCollaboration.mutateAsync({
+      id: saved.id,
+      saveId,
+      ...convertToRequestBody(changes, base),
+    });
+  }
+
   async function saveValues(values, { shouldPublish }) {
+    const sendValues = saved.id ? sendUpdate : sendCreate;
     const { id, status } = await sendValues(values);
     storeWork(undefined);
     setSaved({ id, clientId: saved.clientId, values });

@@ -10,6 +10,10 @@ export function useUnsavedWork(collaborationId) {
 export function buildUnsavedWork(values, saved) {
   const edit = describeEdit(values, saved);
   return Object.keys(edit.changes).length > 0
-    ? { clientId: saved.clientId, ...edit }
+    ? {
+        clientId: saved.clientId,
+        unconfirmedSave: saved.unconfirmedSave,
+        ...edit,
+      }
     : undefined;
 }
