@@ -108,3 +108,24 @@ test('editing and listing the longest text', async ({ openApp }) => {
   await listPage.getByText('In progress').waitFor();
   await captureScreen(listPage, 'mine-longest');
 });
+
+test('a repeated create of an edited draft', async ({ openApp }) => {
+  const owner = await createMember();
+  const page = await openApp(owner, NEW_COLLABORATION_PATH);
+  await getField(page, 'Title').fill('Booking app for rural clinics');
+  await page.route(
+    '**/collaborations',
+    async route => {
+      const { id } = await (await route.fetch()).json();
+      await owner.api.patch(`/collaborations/${id}`, { remote: false });
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await pressButton(page, 'Save draft');
+  await page.getByText("You're offline").last().waitFor();
+
+  await pressButton(page, 'Save draft');
+  await page.getByText('You already saved this').waitFor();
+  await captureScreen(page, 'form-already-edited');
+});

@@ -115,6 +115,41 @@ test('empty, failed and read-only', async ({ openApp }) => {
   await captureScreen(page, 'workspace-discussion-failed');
 });
 
+test('a queue that the server keeps failing', async ({ openApp }) => {
+  const { member, link } = await startTeam();
+  const page = await openApp(member);
+  const fault = { ok: false, error: { status: 503, code: 'unavailable' } };
+  await page.routeWebSocket(/socket\.io/, socket => {
+    const server = socket.connectToServer();
+    socket.onMessage(packet => {
+      // Socket.IO prefixes an event with 42 and its acknowledgement with 43, then their shared id.
+      const packetId = packet.match(/^42(\d+)\["task:upsert"/)?.[1];
+      return packetId
+        ? socket.send(`43${packetId}${JSON.stringify([fault])}`)
+        : server.send(packet);
+    });
+  });
+  await page.goto(link);
+  await addTask(page, 'Book the room');
+  await page.getByText("aren't getting through").waitFor();
+  await captureScreen(page, 'workspace-tasks-stalled');
+});
+
+test('a new task below a long Doing group', async ({ openApp }) => {
+  const { owner, apiPath, link } = await startTeam();
+  for (let number = 1; number <= 13; number++) {
+    await owner.api.post(`${apiPath}/tasks`, {
+      clientId: `task-${number}`,
+      title: `Interview resident ${number}`,
+      state: 'doing',
+    });
+  }
+  const page = await openApp(owner, link);
+  await addTask(page, 'Book the room');
+  await page.getByText('To do · 1').waitFor();
+  await captureScreen(page, 'workspace-tasks-doing-collapsed');
+});
+
 test('longest text', async ({ openApp }) => {
   const { owner, member, apiPath, link } = await startTeam(
     { title: repeatText('Neighbourhood resilience ', 100) },
