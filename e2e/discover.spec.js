@@ -82,7 +82,10 @@ test('filters and the scroll position survive a visit to Detail', async ({
   const page = await openApp(member, '/', {
     viewport: { width: 390, height: 480 },
   });
-  await page.getByRole('checkbox', { name: 'Remote' }).click();
+  await Promise.all([
+    page.waitForResponse(/remote=true/),
+    page.getByRole('checkbox', { name: 'Remote' }).click(),
+  ]);
   await expect(page.getByText('Results')).toBeVisible();
   const lastCard = getCard(page, ENGINE);
   await lastCard.evaluate(card => card.scrollIntoView({ block: 'center' }));
@@ -125,6 +128,33 @@ test('a collaboration saved on Detail appears under Saved', async ({
   await expect(getCard(page, CLINICS)).toBeVisible();
 });
 
+test('a save that commits while the Saved list is loading appears in it', async ({
+  openApp,
+}) => {
+  const page = await openApp(await createCatalog());
+  const saveRoute = new Promise(resolve => page.route('**/save', resolve));
+  await page.route(
+    /saved=true/,
+    async route => {
+      const staleResponse = await route.fetch();
+      await Promise.all([
+        page.waitForResponse('**/save'),
+        (await saveRoute).continue(),
+      ]);
+      await route.fulfill({ response: staleResponse });
+    },
+    { times: 1 },
+  );
+  await getCard(page, CLINICS).click();
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
+
+  await page.getByRole('checkbox', { name: 'Saved' }).click();
+
+  await expect(getCard(page, ENGINE)).toBeHidden();
+  await expect(getCard(page, CLINICS)).toBeVisible();
+});
+
 test('the last synced copy opens when the server is unreachable', async ({
   openApp,
 }) => {
@@ -152,9 +182,10 @@ test('a shared link opens the collaboration after signing in', async ({
   });
   await getCard(senderPage, CLINICS).click();
   await pressButton(senderPage, 'Share');
-  const message = await senderPage.evaluate(() =>
-    navigator.clipboard.readText(),
-  );
+  const readClipboard = () =>
+    senderPage.evaluate(() => navigator.clipboard.readText());
+  await expect.poll(readClipboard).toContain('http');
+  const message = await readClipboard();
   await senderPage.goto(message.match(/http\S+/)[0]);
   const appLink = await senderPage.getByRole('link').getAttribute('href');
 

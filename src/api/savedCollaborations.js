@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { client } from './client';
 import { DISCOVER_KEY } from './discover';
+import { restartQueries } from './restartQueries';
 
 /** `mutate(isSaved)` saves or unsaves the collaboration. Detail shows the change at once. */
 export function useSetSaved(collaborationId) {
@@ -25,7 +26,7 @@ export function useSetSaved(collaborationId) {
     },
     onError: (_error, isSaved) => updateDetail(!isSaved),
     onSuccess: () => {
-      queryClient.invalidateQueries({ queryKey: DISCOVER_KEY });
+      restartQueries(queryClient, { queryKey: DISCOVER_KEY });
     },
   });
 }

@@ -1,7 +1,7 @@
 import { CURRENT_MEMBER_KEY } from './currentMember';
+import { restartQueries } from './restartQueries';
 import {
   refetchMyCollaborations,
-  restartQueries,
   storeMessage,
   storeTask,
 } from './workspaceCache';
@@ -20,7 +20,7 @@ const STALE_KEYS_BY_KIND = {
 
 /** Returns the handlers, by event name, that keep the query cache current. */
 export function createEventHandlers(queryClient) {
-  const invalidateKey = queryKey => queryClient.invalidateQueries({ queryKey });
+  const invalidateKey = queryKey => restartQueries(queryClient, { queryKey });
 
   // The server does not resend the events of a disconnected interval.
   function handleConnect() {

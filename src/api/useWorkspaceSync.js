@@ -9,7 +9,8 @@ import { createMessagesOptions } from './messages';
 import { createMilestonesOptions } from './milestones';
 import { useConnection } from './RealtimeProvider';
 import { createTasksOptions } from './tasks';
-import { refetchMyCollaborations, restartQueries } from './workspaceCache';
+import { restartQueries } from './restartQueries';
+import { refetchMyCollaborations } from './workspaceCache';
 
 /**
  * Joins the room now and on every reconnect, until the returned function is called. The socket

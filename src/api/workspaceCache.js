@@ -9,12 +9,6 @@ export function getWorkspaceKey(collaborationId, part) {
   return ['workspace', collaborationId, part];
 }
 
-/** Also replaces a first fetch that is in flight, which `invalidateQueries` alone would reuse. */
-export async function restartQueries(queryClient, filters) {
-  await queryClient.cancelQueries(filters);
-  await queryClient.invalidateQueries(filters);
-}
-
 /** A fetch in flight may return older data, so `update` is applied to its result too. */
 async function updateQuery(queryClient, queryKey, update) {
   const applyUpdate = () =>
