@@ -25,6 +25,7 @@ async function scrollToOldestTask(page) {
 
 for (const [taskCount, states] of [
   [25, ['doing']],
+  [24, ['doing', 'todo']],
   [25, ['doing', 'todo']],
   [150, ['doing']],
 ]) {

@@ -88,7 +88,11 @@ test('check 8: a hidden city is not shown to another member', async ({
 
 test('Completed opens once, on any device', async ({ openApp }) => {
   const { members, path } = await createCompletedTeam();
-  await pressButton(await openApp(members[0], `${path}/workspace`), 'Later');
+  const firstPage = await openApp(members[0]);
+  const seenResponse = firstPage.waitForResponse(/\/completion\/seen$/);
+  await firstPage.goto(`${path}/workspace`);
+  await pressButton(firstPage, 'Later');
+  await seenResponse;
   const page = await openApp(members[0]);
 
   const completion = page.waitForResponse(/\/completion$/);

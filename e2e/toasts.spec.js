@@ -24,7 +24,7 @@ test('a toast stays above a tall footer', async ({ openApp }) => {
   await pressButton(page, 'Copy');
 
   const note = page.getByText('This workspace is read-only.').first();
-  expect(await measureGap(page, 'Copied', note)).toBeGreaterThan(0);
+  await expect.poll(() => measureGap(page, 'Copied', note)).toBeGreaterThan(0);
 });
 
 test('a toast stays above the floating button', async ({ openApp }) => {
@@ -40,5 +40,7 @@ test('a toast stays above the floating button', async ({ openApp }) => {
 
   const button = page.getByRole('button', { name: 'New thread' });
   await expect(button).toBeVisible();
-  expect(await measureGap(page, 'Thread deleted', button)).toBeGreaterThan(0);
+  await expect
+    .poll(() => measureGap(page, 'Thread deleted', button))
+    .toBeGreaterThan(0);
 });

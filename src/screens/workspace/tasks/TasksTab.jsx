@@ -22,7 +22,7 @@ import { useScrollToNewTask } from './useScrollToNewTask';
 
 // SectionList renders its initial cells at every scroll position.
 const INITIAL_CELL_COUNT = 16;
-// A new task must be one of them, after Doing's header, rows and footer and To do's header.
+// The initial cells must include Doing's header and footer, To do's header and the new task.
 const MAX_ROWS_ABOVE_NEW_TASK = INITIAL_CELL_COUNT - 4;
 
 function EmptyTasks({ hasTasks, filter, onClearFilter }) {

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 
 // Scrolling stops this far before the new task, which keeps the To do heading in view.
-const GROUP_HEADER_HEIGHT = 44;
+const SCROLL_MARGIN = 44;
 
 /**
  * After `requestScroll()`, scrolls the list with `listRef` to the row with `newestRowProps`. The
@@ -21,7 +21,7 @@ export function useScrollToNewTask() {
       isRequestedRef.current = false;
       const scrollView = listRef.current.getScrollResponder();
       rowRef.current.measureLayout(scrollView.getInnerViewRef(), (_x, y) =>
-        scrollView.scrollTo({ y: y - GROUP_HEADER_HEIGHT }),
+        scrollView.scrollTo({ y: y - SCROLL_MARGIN }),
       );
     }
   }
