@@ -30,13 +30,13 @@ async function openEditForm(openApp) {
   const page = await openApp(owner, path);
   await pressButton(page, 'Edit');
 
-  async function saveAndFetch() {
+  async function saveAndFetchDetail() {
     await pressButton(page, 'Save');
     await page.getByText('Changes saved').waitFor();
     return owner.api.get(path);
   }
 
-  return { page, path, title, saveAndFetch };
+  return { owner, page, path, title, saveAndFetchDetail };
 }
 
 async function addRole(page, name) {
@@ -48,19 +48,36 @@ async function addRole(page, name) {
 test('a title saved without a response can be changed back', async ({
   openApp,
 }) => {
-  const { page, title, saveAndFetch } = await openEditForm(openApp);
+  const { page, title, saveAndFetchDetail } = await openEditForm(openApp);
   await getField(page, 'Title').fill('A worse title');
   await saveWithoutResponse(page, 'Save', { isApplied: true });
 
   await getField(page, 'Title').fill(title);
 
-  expect(await saveAndFetch()).toMatchObject({ title });
+  expect(await saveAndFetchDetail()).toMatchObject({ title });
+});
+
+test('a title saved without a response can be changed back after another save', async ({
+  openApp,
+}) => {
+  const { owner, page, path, title, saveAndFetchDetail } =
+    await openEditForm(openApp);
+  await getField(page, 'Title').fill('A worse title');
+  await saveWithoutResponse(page, 'Save', { isApplied: true });
+  await owner.api.patch(path, { need: 'Someone to draw the maps.' });
+
+  await getField(page, 'Title').fill(title);
+
+  expect(await saveAndFetchDetail()).toMatchObject({
+    title,
+    need: 'Someone to draw the maps.',
+  });
 });
 
 test('a role saved without a response can be removed after a restart', async ({
   openApp,
 }) => {
-  const { page, path, saveAndFetch } = await openEditForm(openApp);
+  const { page, path, saveAndFetchDetail } = await openEditForm(openApp);
   await addRole(page, 'Writer');
   await saveWithoutResponse(page, 'Save', { isApplied: true });
   await page.waitForFunction(() =>
@@ -74,19 +91,19 @@ test('a role saved without a response can be removed after a restart', async ({
   await pressButton(page, 'Remove role');
   await pressButton(page, 'Remove');
 
-  expect(await saveAndFetch()).toMatchObject({ roles: [DESIGNER] });
+  expect(await saveAndFetchDetail()).toMatchObject({ roles: [DESIGNER] });
 });
 
 for (const isApplied of [true, false]) {
   test(`saving again adds one role after a lost ${isApplied ? 'response' : 'request'}`, async ({
     openApp,
   }) => {
-    const { page, saveAndFetch } = await openEditForm(openApp);
+    const { page, saveAndFetchDetail } = await openEditForm(openApp);
     await addRole(page, 'Writer');
 
     await saveWithoutResponse(page, 'Save', { isApplied });
 
-    expect(await saveAndFetch()).toMatchObject({
+    expect(await saveAndFetchDetail()).toMatchObject({
       roles: [DESIGNER, { name: 'Writer' }],
     });
   });

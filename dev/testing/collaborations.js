@@ -53,7 +53,7 @@ export function buildDetail(overrides) {
       remote: true,
     },
     pendingApplicationCount: null,
-    lastSaveId: null,
+    saveIds: null,
     ...overrides,
   };
 }
@@ -62,6 +62,7 @@ export function buildOwnedDetail(overrides) {
   return buildDetail({
     viewerRelation: 'owner',
     pendingApplicationCount: 0,
+    saveIds: [],
     ...overrides,
   });
 }

@@ -68,7 +68,7 @@ SECTIONS = {
     "sessions": Section(Session.member_id),
     "subscriptions": Section(Subscription.member_id),
     "blocks": Section(Block.blocker_id),
-    "collaborations": Section(Collaboration.owner_id, omitted_columns=frozenset({"last_save_id"})),
+    "collaborations": Section(Collaboration.owner_id, omitted_columns=frozenset({"save_ids"})),
     "memberships": Section(Membership.member_id),
     "applications": Section(Application.member_id),
     "invitations": Section(Invitation.member_id),

@@ -2,7 +2,8 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Uuid, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from teamwright.database import Base, CollaborationId, CreatedAt, MemberId, PrimaryKey
@@ -69,8 +70,8 @@ class Collaboration(Base):
     ended_at: Mapped[datetime | None]
     # Set when a report is upheld. Only the team can then see the collaboration.
     hidden: Mapped[bool] = mapped_column(default=False)
-    # The `client_id` of the create request, or the `save_id` of the latest update.
-    last_save_id: Mapped[UUID | None]
+    # The ids of the latest updates, oldest first.
+    save_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
 
 
 class Role(Base):

@@ -149,5 +149,5 @@ async def build_detail(
         share_url=get_share_url(db.context.settings, collaboration.id),
         match_reasons=compute_match_reasons(viewer, collaboration, roles),
         pending_application_count=related.pending_application_count if is_owner else None,
-        last_save_id=collaboration.last_save_id if is_owner else None,
+        save_ids=collaboration.save_ids if is_owner else None,
     )

@@ -13,6 +13,7 @@ from teamwright.context import Transaction
 from teamwright.database import get_current_time
 from teamwright.errors import ConflictError, InvalidInputError
 from teamwright.lifecycle.inputs import (
+    MAX_SAVE_IDS,
     CollaborationChanges,
     CollaborationCreate,
     CollaborationUpdate,
@@ -65,19 +66,14 @@ async def create_draft(
     collaboration_id = uuid5(owner_id, str(fields.client_id)) if fields.client_id else uuid4()
     await db.execute(
         insert(Collaboration)
-        .values(
-            id=collaboration_id,
-            owner_id=owner_id,
-            title=fields.title,
-            last_save_id=fields.client_id,
-        )
+        .values(id=collaboration_id, owner_id=owner_id, title=fields.title)
         .on_conflict_do_nothing()
     )
     collaboration = await load_collaboration(db, collaboration_id, lock=True)
     if collaboration.status is not CollaborationStatus.DRAFT:
         message = "You already published this. You'll find it in My collaborations."
         raise ConflictError("already_published", message)
-    if collaboration.last_save_id != fields.client_id:
+    if collaboration.save_ids:
         message = (
             "You already saved this and edited it since. You'll find it in My collaborations."
             " Save again to make a second one."
@@ -90,7 +86,7 @@ async def create_draft(
 async def update_collaboration(
     db: Transaction, collaboration: Collaboration, changes: CollaborationUpdate
 ) -> None:
-    collaboration.last_save_id = changes.save_id
+    collaboration.save_ids = [*collaboration.save_ids, changes.save_id][-MAX_SAVE_IDS:]
     if collaboration.status is CollaborationStatus.DRAFT:
         await apply_changes(db, collaboration, changes)
         return

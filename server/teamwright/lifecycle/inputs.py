@@ -1,7 +1,7 @@
 """Request bodies. A draft needs only a title; `check_publishable` requires the rest."""
 
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -12,6 +12,8 @@ from teamwright.schemas import Schema, make_omittable
 from teamwright.tags.schemas import TagList, TagName
 from teamwright.workspace.milestones import MAX_MILESTONES
 from teamwright.workspace.schemas import MilestoneTitle
+
+MAX_SAVE_IDS = 20
 
 Title = Annotated[str, Field(min_length=5, max_length=100), SingleLine]
 
@@ -62,10 +64,10 @@ class CollaborationChanges(Schema):
 
 
 class CollaborationUpdate(CollaborationChanges):
-    save_id: UUID | None = Field(
-        None,
-        description="Returned as `lastSaveId` until the next update. It shows whether a request"
-        " without a response was applied.",
+    save_id: UUID = Field(
+        default_factory=uuid4,
+        description=f"Listed in `saveIds` while it is one of the latest {MAX_SAVE_IDS} updates."
+        " It shows whether a request without a response was applied. Generated if absent.",
     )
 
 

@@ -68,4 +68,4 @@ class CollaborationDetail(CollaborationFields):
     match_reasons: MatchReasons
     # Both are null unless the viewer is the owner.
     pending_application_count: int | None
-    last_save_id: UUID | None
+    save_ids: list[UUID] | None

@@ -27,7 +27,7 @@ function createFilledForm(values) {
 export function CollaborationEditor({ collaboration, unsavedWork }) {
   const { t } = useTranslation('collaborations');
   const navigation = useNavigation();
-  const { saved, saveValues, discardRestoredBase } = useSaveValues(
+  const { saved, saveValues, discardRestoredWork } = useSaveValues(
     collaboration,
     unsavedWork,
   );
@@ -46,7 +46,7 @@ export function CollaborationEditor({ collaboration, unsavedWork }) {
     closeEditor: () => navigation.goBack(),
     discardChanges: () => {
       setFormValues(form, saved.values);
-      discardRestoredBase();
+      discardRestoredWork();
     },
   };
 

@@ -89,7 +89,14 @@ function pickChanges(values, savedValues) {
  * The server applies only a list's differences from its base, which keeps concurrent changes.
  */
 export function describeEdit(values, saved) {
-  const changes = pickChanges(values, saved.values);
+  // With an unconfirmed save, the server holds either version.
+  const changes = {
+    ...pickChanges(values, saved.values),
+    ...pickChanges(values, {
+      ...saved.values,
+      ...saved.unconfirmedSave?.changes,
+    }),
+  };
   const getBase = name =>
     changes[name] && (saved.restoredBase?.[name] ?? saved.values[name]);
   return {

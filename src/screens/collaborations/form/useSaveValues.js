@@ -15,7 +15,7 @@ import {
   convertToRequestBody,
   describeEdit,
 } from './formValues';
-import { useUnsavedWork } from './useUnsavedWork';
+import { buildUnsavedWork, useUnsavedWork } from './useUnsavedWork';
 
 const MAX_TOPICS = LIMITS.CollaborationCreate.topics.maxItems;
 const REPEATED_CREATE_CODES = ['already_published', 'already_edited'];
@@ -26,8 +26,8 @@ async function resolveUnconfirmedSave({ unconfirmedSave, ...saved }) {
     return saved;
   }
   const { saveId, changes } = unconfirmedSave;
-  const { lastSaveId } = await fetchCollaboration(saved.id);
-  if (lastSaveId !== saveId) {
+  const { saveIds } = await fetchCollaboration(saved.id);
+  if (!saveIds.includes(saveId)) {
     return saved;
   }
   return {
@@ -40,7 +40,7 @@ async function resolveUnconfirmedSave({ unconfirmedSave, ...saved }) {
 /**
  * `saved` is the `{id, clientId, values}` that the server holds (no `id` before the first save),
  * with the `restoredBase` of `unsavedWork` until that work is saved or discarded.
- * Its `unconfirmedSave` is the `{saveId, changes}` of an update that has no successful response.
+ * Its `unconfirmedSave` is the `{saveId, changes}` of an update whose outcome is unknown.
  * `saveValues(values, {shouldPublish})` opens Detail on success.
  */
 export function useSaveValues(collaboration, unsavedWork) {
@@ -81,12 +81,22 @@ export function useSaveValues(collaboration, unsavedWork) {
     const confirmed = await resolveUnconfirmedSave(saved);
     const { changes, base } = describeEdit(values, confirmed);
     const saveId = createUuid();
-    setSaved({ ...confirmed, unconfirmedSave: { saveId, changes } });
-    return saveCollaboration.mutateAsync({
-      id: saved.id,
-      saveId,
-      ...convertToRequestBody(changes, base),
-    });
+    const pending = { ...confirmed, unconfirmedSave: { saveId, changes } };
+    setSaved(pending);
+    // The form may have closed during the await, and then no longer stores its work.
+    storeWork(buildUnsavedWork(values, pending));
+    try {
+      return await saveCollaboration.mutateAsync({
+        id: saved.id,
+        saveId,
+        ...convertToRequestBody(changes, base),
+      });
+    } catch (error) {
+      if (!error.isRetryable) {
+        setSaved(confirmed);
+      }
+      throw error;
+    }
   }
 
   async function saveValues(values, { shouldPublish }) {
@@ -105,9 +115,10 @@ export function useSaveValues(collaboration, unsavedWork) {
     }
   }
 
-  function discardRestoredBase() {
-    setSaved({ ...saved, restoredBase: undefined });
+  /** The restored `clientId` may belong to a stored draft, which the next save must not replace. */
+  function discardRestoredWork() {
+    setSaved({ id: saved.id, clientId: createUuid(), values: saved.values });
   }
 
-  return { saved, saveValues, discardRestoredBase };
+  return { saved, saveValues, discardRestoredWork };
 }

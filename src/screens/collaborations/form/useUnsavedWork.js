@@ -6,7 +6,7 @@ export function useUnsavedWork(collaborationId) {
   return useDraft(`collaboration:${collaborationId ?? 'new'}`);
 }
 
-/** Returns what to store for the form's `values`, or undefined when they equal `saved.values`. */
+/** Returns what to store for the form's `values`, or undefined when they have no changes. */
 export function buildUnsavedWork(values, saved) {
   const edit = describeEdit(values, saved);
   return Object.keys(edit.changes).length > 0
