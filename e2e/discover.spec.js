@@ -24,6 +24,13 @@ async function createCatalog() {
   return createMember({ skills: ['Figma'] });
 }
 
+async function saveAndOpenSavedList(page, title) {
+  await getCard(page, title).click();
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
+  await page.getByRole('checkbox', { name: 'Saved' }).click();
+}
+
 test('check 1: a new account sees the empty message and a Start button', async ({
   openApp,
 }) => {
@@ -82,10 +89,7 @@ test('filters and the scroll position survive a visit to Detail', async ({
   const page = await openApp(member, '/', {
     viewport: { width: 390, height: 480 },
   });
-  await Promise.all([
-    page.waitForResponse(/remote=true/),
-    page.getByRole('checkbox', { name: 'Remote' }).click(),
-  ]);
+  await page.getByRole('checkbox', { name: 'Remote' }).click();
   await expect(page.getByText('Results')).toBeVisible();
   const lastCard = getCard(page, ENGINE);
   await lastCard.evaluate(card => card.scrollIntoView({ block: 'center' }));
@@ -118,11 +122,8 @@ test('a collaboration saved on Detail appears under Saved', async ({
   openApp,
 }) => {
   const page = await openApp(await createCatalog());
-  await getCard(page, CLINICS).click();
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Back');
 
-  await page.getByRole('checkbox', { name: 'Saved' }).click();
+  await saveAndOpenSavedList(page, CLINICS);
 
   await expect(getCard(page, ENGINE)).toBeHidden();
   await expect(getCard(page, CLINICS)).toBeVisible();
@@ -145,11 +146,8 @@ test('a save that commits while the Saved list is loading appears in it', async 
     },
     { times: 1 },
   );
-  await getCard(page, CLINICS).click();
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Back');
 
-  await page.getByRole('checkbox', { name: 'Saved' }).click();
+  await saveAndOpenSavedList(page, CLINICS);
 
   await expect(getCard(page, ENGINE)).toBeHidden();
   await expect(getCard(page, CLINICS)).toBeVisible();
@@ -182,10 +180,9 @@ test('a shared link opens the collaboration after signing in', async ({
   });
   await getCard(senderPage, CLINICS).click();
   await pressButton(senderPage, 'Share');
-  const readClipboard = () =>
-    senderPage.evaluate(() => navigator.clipboard.readText());
-  await expect.poll(readClipboard).toContain('http');
-  const message = await readClipboard();
+  const message = await senderPage.evaluate(() =>
+    navigator.clipboard.readText(),
+  );
   await senderPage.goto(message.match(/http\S+/)[0]);
   const appLink = await senderPage.getByRole('link').getAttribute('href');
 

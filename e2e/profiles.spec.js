@@ -88,11 +88,7 @@ test('check 8: a hidden city is not shown to another member', async ({
 
 test('Completed opens once, on any device', async ({ openApp }) => {
   const { members, path } = await createCompletedTeam();
-  const firstPage = await openApp(members[0]);
-  const seenResponse = firstPage.waitForResponse(/\/completion\/seen$/);
-  await firstPage.goto(`${path}/workspace`);
-  await pressButton(firstPage, 'Later');
-  await seenResponse;
+  await pressButton(await openApp(members[0], `${path}/workspace`), 'Later');
   const page = await openApp(members[0]);
 
   const completion = page.waitForResponse(/\/completion$/);

@@ -7,8 +7,6 @@ const {
 } = require('./support/workspace');
 
 const OFFLINE_BANNER = "You're offline. Changes will sync later.";
-// The backoff after three failed attempts is up to 12 seconds.
-const RECONNECTION_WAIT = { timeout: 30_000 };
 
 function postAsOwner({ owner, apiPath }, body) {
   return owner.api.post(`${apiPath}/messages`, {
@@ -51,7 +49,7 @@ test('the delay between reconnection attempts grows', async ({ openApp }) => {
   const { outage } = await openAndLoseTransport(openApp);
 
   await expect
-    .poll(() => outage.attemptTimes.length, RECONNECTION_WAIT)
+    .poll(() => outage.attemptTimes.length, { timeout: 30_000 })
     .toBeGreaterThanOrEqual(3);
 
   // The delays are 2 and 4 seconds, each with a jitter of up to half.
@@ -68,9 +66,7 @@ test('a message missed without a transport is fetched after reconnection', async
 
   outage.isActive = false;
 
-  await expect(page.getByText('Sensors are in.')).toBeVisible(
-    RECONNECTION_WAIT,
-  );
+  await expect(page.getByText('Sensors are in.')).toBeVisible();
 });
 
 test('messages queued without a transport are replayed in order after reconnection', async ({
@@ -83,7 +79,7 @@ test('messages queued without a transport are replayed in order after reconnecti
 
   outage.isActive = false;
 
-  await expect(getPendingTag(page)).toHaveCount(0, RECONNECTION_WAIT);
+  await expect(getPendingTag(page)).toHaveCount(0, { timeout: 30_000 });
   const { items } = await team.owner.api.get(`${team.apiPath}/messages`);
   expect(items.map(message => message.body)).toEqual([
     'Note B',
@@ -97,5 +93,5 @@ test('the offline banner clears after reconnection', async ({ openApp }) => {
 
   outage.isActive = false;
 
-  await expect(page.getByText(OFFLINE_BANNER)).toBeHidden(RECONNECTION_WAIT);
+  await expect(page.getByText(OFFLINE_BANNER)).toBeHidden();
 });

@@ -24,7 +24,7 @@ test('a toast stays above a tall footer', async ({ openApp }) => {
   await pressButton(page, 'Copy');
 
   const note = page.getByText('This workspace is read-only.').first();
-  await expect.poll(() => measureGap(page, 'Copied', note)).toBeGreaterThan(0);
+  expect(await measureGap(page, 'Copied', note)).toBeGreaterThan(0);
 });
 
 test('a toast stays above the floating button', async ({ openApp }) => {
@@ -40,7 +40,5 @@ test('a toast stays above the floating button', async ({ openApp }) => {
 
   const button = page.getByRole('button', { name: 'New thread' });
   await expect(button).toBeVisible();
-  await expect
-    .poll(() => measureGap(page, 'Thread deleted', button))
-    .toBeGreaterThan(0);
+  expect(await measureGap(page, 'Thread deleted', button)).toBeGreaterThan(0);
 });
